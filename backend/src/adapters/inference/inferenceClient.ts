@@ -1,0 +1,46 @@
+import axios, {type AxiosInstance, type AxiosResponse} from 'axios';
+import type {z} from 'zod';
+
+const DEFAULT_TIMEOUT_MS = 600_000;
+const MAX_RESPONSE_BYTES = 64 * 1024 * 1024;
+
+export type InferenceEndpoint = {
+  url: string;
+  model: string;
+  apiKey?: string;
+  timeoutMs?: number;
+};
+
+// Node's fetch aborts after 300 s without response headers, so this uses axios.
+export function createInferenceClient(
+  endpoint: InferenceEndpoint,
+): AxiosInstance {
+  return axios.create({
+    timeout: endpoint.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+    headers: endpoint.apiKey
+      ? {Authorization: `Bearer ${endpoint.apiKey}`}
+      : {},
+    maxContentLength: MAX_RESPONSE_BYTES,
+    // User content goes to the configured server and nowhere else.
+    maxRedirects: 0,
+    proxy: false,
+    validateStatus: null,
+  });
+}
+
+/**
+ * Returns the body of a 2xx response that matches `schema`. Some servers report
+ * an error with status 200. The error omits the body, which can quote user text.
+ */
+export function parseInferenceResponse<Body>(
+  response: AxiosResponse<unknown>,
+  schema: z.ZodType<Body>,
+): Body {
+  const result = schema.safeParse(response.data);
+  if (response.status >= 300 || !result.success) {
+    throw new Error(
+      `Inference request failed: status=${response.status} isBodyValid=${result.success}`,
+    );
+  }
+  return result.data;
+}

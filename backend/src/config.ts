@@ -1,0 +1,50 @@
+import {z} from 'zod';
+
+const positiveIntegerSchema = z.coerce.number().int().positive();
+const httpUrlSchema = z.url({protocol: /^https?$/});
+
+const configSchema = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  DATABASE_POOL_SIZE: positiveIntegerSchema.min(10).default(16),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
+  TRUSTED_PROXIES: z.string().optional(),
+  HASH_SECRET: z.string().min(32),
+  STORAGE_DIRECTORY: z.string(),
+
+  SMTP_URL: z.url({protocol: /^smtps?$/}),
+  MAIL_FROM: z.string(),
+  OPERATOR_NAME: z.string(),
+  OPERATOR_EMAIL: z.email(),
+
+  TRANSCRIPTION_URL: httpUrlSchema.optional(),
+  TRANSCRIPTION_MODEL: z.string().default('whisper-1'),
+  TRANSCRIPTION_API_KEY: z.string().optional(),
+  TRANSCRIPTION_CONCURRENCY: positiveIntegerSchema.default(2),
+  WORKER_HEARTBEAT_INTERVAL_MS: positiveIntegerSchema.default(10_000),
+
+  RATE_LIMIT_CODES_PER_EMAIL: positiveIntegerSchema.default(5),
+  RATE_LIMIT_SIGN_INS_PER_IP: positiveIntegerSchema.default(60),
+  RATE_LIMIT_UPLOADS_PER_USER: positiveIntegerSchema.default(60),
+  RATE_LIMIT_TRANSCRIPTIONS_PER_USER: positiveIntegerSchema.default(60),
+});
+
+export type Config = z.infer<typeof configSchema>;
+export type Environment = Record<string, string | undefined>;
+
+/** An empty variable counts as unset. A later source overrides an earlier one. */
+export function parseConfig(...sources: Environment[]): Config {
+  const entries = sources
+    .flatMap(source => Object.entries(source))
+    .filter(([, value]) => value);
+  const result = configSchema.safeParse(Object.fromEntries(entries));
+  if (!result.success) {
+    throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  }
+  return result.data;
+}

@@ -1,0 +1,22 @@
+import {sql} from 'drizzle-orm';
+
+import type {QueryExecutor} from './database';
+
+/** Payloads hold identifiers only, never user text. */
+export type JobPayloads = {
+  'transcribe-audio': {audioKey: string};
+  'purge-deleted-data': object;
+};
+
+export type JobName = keyof JobPayloads;
+
+/** When `executor` is a transaction, the job exists only if it commits. */
+export async function enqueueJob<Name extends JobName>(
+  executor: QueryExecutor,
+  name: Name,
+  payload: JobPayloads[Name],
+): Promise<void> {
+  await executor.execute(
+    sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json)`,
+  );
+}

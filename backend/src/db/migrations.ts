@@ -1,0 +1,22 @@
+import {fileURLToPath} from 'node:url';
+import {migrate} from 'drizzle-orm/node-postgres/migrator';
+import {runMigrations} from 'graphile-worker';
+import type {Logger} from 'pino';
+
+import {createJobQueueLogger} from '../logger';
+import type {Database} from './database';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(
+  new URL('../../migrations', import.meta.url),
+);
+
+export async function migrateDatabase(
+  database: Database,
+  logger: Logger,
+): Promise<void> {
+  await runMigrations({
+    pgPool: database.$client,
+    logger: createJobQueueLogger(logger),
+  });
+  await migrate(database, {migrationsFolder: MIGRATIONS_DIRECTORY});
+}

@@ -1,0 +1,20 @@
+import {
+  bigint,
+  integer,
+  pgTable,
+  text,
+  timestamp,
+  varchar,
+} from 'drizzle-orm/pg-core';
+
+/** rate-limiter-flexible requires these columns, in this order. */
+export const rateLimits = pgTable('rate_limits', {
+  key: varchar({length: 255}).primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({mode: 'number'}),
+});
+
+export const workerHeartbeats = pgTable('worker_heartbeats', {
+  poolId: text().primaryKey(),
+  updatedAt: timestamp({withTimezone: true}).notNull().defaultNow(),
+});

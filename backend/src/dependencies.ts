@@ -1,0 +1,18 @@
+import type {Logger} from 'pino';
+
+import type {FileStorage} from './adapters/fileStorage/types';
+import type {Mailer} from './adapters/mailer/types';
+import type {Transcriber} from './adapters/transcriber/types';
+import type {Config} from './config';
+import type {Database} from './db/database';
+
+/** What an entry point passes in. A null adapter is an unconfigured capability. */
+export type Dependencies = {
+  config: Config;
+  database: Database;
+  logger: Logger;
+  getCurrentTime: () => Date;
+  fileStorage: FileStorage;
+  mailer: Mailer;
+  transcriber: Transcriber | null;
+};

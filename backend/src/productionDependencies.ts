@@ -1,0 +1,29 @@
+import {createDiskFileStorage} from './adapters/fileStorage/diskFileStorage';
+import {createSmtpMailer} from './adapters/mailer/smtpMailer';
+import {createWhisperTranscriber} from './adapters/transcriber/whisperTranscriber';
+import type {Config} from './config';
+import {createDatabase} from './db/database';
+import type {Dependencies} from './dependencies';
+import {createLogger} from './logger';
+
+export function createProductionDependencies(config: Config): Dependencies {
+  const logger = createLogger(config.LOG_LEVEL);
+  return {
+    config,
+    logger,
+    database: createDatabase(
+      {url: config.DATABASE_URL, poolSize: config.DATABASE_POOL_SIZE},
+      logger,
+    ),
+    getCurrentTime: () => new Date(),
+    fileStorage: createDiskFileStorage(config.STORAGE_DIRECTORY),
+    mailer: createSmtpMailer({url: config.SMTP_URL, from: config.MAIL_FROM}),
+    transcriber: config.TRANSCRIPTION_URL
+      ? createWhisperTranscriber({
+          url: config.TRANSCRIPTION_URL,
+          model: config.TRANSCRIPTION_MODEL,
+          apiKey: config.TRANSCRIPTION_API_KEY,
+        })
+      : null,
+  };
+}

@@ -1,0 +1,30 @@
+import {updateUserRequestSchema, userSchema} from '@moonwake/contracts/user';
+
+import type {Dependencies} from '../dependencies';
+import {serializeUser, updateUser} from '../services/users/users';
+import type {App} from './types';
+
+export function registerMeRoutes(app: App, dependencies: Dependencies): void {
+  const {getCurrentTime} = dependencies;
+
+  app.get(
+    '/me',
+    {schema: {summary: 'Get the signed-in user', response: {200: userSchema}}},
+    request => serializeUser(request.user, getCurrentTime()),
+  );
+
+  app.patch(
+    '/me',
+    {
+      schema: {
+        summary: 'Update the profile',
+        body: updateUserRequestSchema,
+        response: {200: userSchema},
+      },
+    },
+    async request => {
+      const user = await updateUser(dependencies, request.user, request.body);
+      return serializeUser(user, getCurrentTime());
+    },
+  );
+}

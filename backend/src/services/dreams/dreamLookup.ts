@@ -1,0 +1,62 @@
+import {and, eq} from 'drizzle-orm';
+
+import {ApiError} from '../../apiError';
+import type {QueryExecutor} from '../../db/database';
+import {dreams, dreamTombstones, type DreamRow} from '../../db/tables/dreams';
+import {serializeDream} from './serializeDream';
+
+export function createDreamNotFoundError(dreamId: string): ApiError {
+  return new ApiError('not_found', `Dream id=${dreamId} was not found`);
+}
+
+export function createDreamDeletedError(dreamId: string): ApiError {
+  return new ApiError('dream_deleted', `Dream id=${dreamId} was deleted`);
+}
+
+export function assertBaseRevision(
+  dream: DreamRow,
+  baseRevision: number,
+): void {
+  if (baseRevision !== dream.revision) {
+    throw new ApiError(
+      'revision_conflict',
+      `baseRevision=${baseRevision} does not match revision=${dream.revision}`,
+      {dream: serializeDream(dream)},
+    );
+  }
+}
+
+export async function findOwnDream(
+  executor: QueryExecutor,
+  userId: string,
+  dreamId: string,
+): Promise<DreamRow | undefined> {
+  const [dream] = await executor
+    .select()
+    .from(dreams)
+    .where(and(eq(dreams.id, dreamId), eq(dreams.userId, userId)));
+  return dream;
+}
+
+export async function getOwnDream(
+  executor: QueryExecutor,
+  userId: string,
+  dreamId: string,
+): Promise<DreamRow> {
+  const dream = await findOwnDream(executor, userId, dreamId);
+  if (!dream) {
+    throw createDreamNotFoundError(dreamId);
+  }
+  return dream;
+}
+
+export async function findTombstoneOwnerId(
+  executor: QueryExecutor,
+  dreamId: string,
+): Promise<string | undefined> {
+  const [tombstone] = await executor
+    .select()
+    .from(dreamTombstones)
+    .where(eq(dreamTombstones.id, dreamId));
+  return tombstone?.userId;
+}

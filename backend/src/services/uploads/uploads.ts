@@ -1,0 +1,56 @@
+import {hash} from 'node:crypto';
+import {openAsBlob} from 'node:fs';
+import type {UploadFields} from '@moonwake/contracts/upload';
+import {and, eq} from 'drizzle-orm';
+
+import {ApiError} from '../../apiError';
+import type {QueryExecutor} from '../../db/database';
+import {uploads, type UploadRow} from '../../db/tables/uploads';
+import type {Dependencies} from '../../dependencies';
+import {detectAudioType} from './detectAudioType';
+
+/** Stores the file at `filePath`. A repeated `id` keeps the first file. */
+export async function storeUpload(
+  {database, fileStorage, getCurrentTime}: Dependencies,
+  userId: string,
+  {id, purpose}: UploadFields,
+  filePath: string,
+): Promise<string> {
+  const contentType = await detectAudioType(filePath);
+  const content = await openAsBlob(filePath);
+  const storageKey = hash('sha256', `${userId}:${id}`);
+
+  // The row commits only after the file is stored, so a row implies a file.
+  await database.transaction(async transaction => {
+    const {rowCount} = await transaction
+      .insert(uploads)
+      .values({
+        storageKey,
+        userId,
+        purpose,
+        contentType,
+        byteCount: content.size,
+        unreferencedSince: getCurrentTime(),
+      })
+      .onConflictDoNothing();
+    if (rowCount === 1) {
+      await fileStorage.writeFile(storageKey, content);
+    }
+  });
+  return storageKey;
+}
+
+export async function getOwnUpload(
+  executor: QueryExecutor,
+  userId: string,
+  storageKey: string,
+): Promise<UploadRow> {
+  const [upload] = await executor
+    .select()
+    .from(uploads)
+    .where(and(eq(uploads.storageKey, storageKey), eq(uploads.userId, userId)));
+  if (!upload) {
+    throw new ApiError('not_found', `storageKey=${storageKey} was not found`);
+  }
+  return upload;
+}

@@ -1,0 +1,18 @@
+import type {Config} from '@moonwake/backend/config';
+import type {Dependencies} from '@moonwake/backend/dependencies';
+import {createProductionDependencies} from '@moonwake/backend/productionDependencies';
+
+import type {Fakes} from './fakes/createFakes';
+
+/** An AI capability uses its production adapter if its URL is configured. */
+export function createDevDependencies(
+  config: Config,
+  fakes: Fakes,
+): Dependencies {
+  const production = createProductionDependencies(config);
+  return {
+    ...production,
+    mailer: fakes.mail,
+    transcriber: production.transcriber ?? fakes.transcription,
+  };
+}

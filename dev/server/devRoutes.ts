@@ -1,0 +1,95 @@
+import {ApiError} from '@moonwake/backend/apiError';
+import {users} from '@moonwake/backend/db/tables/users';
+import type {Dependencies} from '@moonwake/backend/dependencies';
+import {runJob} from '@moonwake/backend/jobs/startWorker';
+import type {App} from '@moonwake/backend/routes/types';
+import {codeRequestSchema} from '@moonwake/contracts/auth';
+import {idParamsSchema} from '@moonwake/contracts/identifiers';
+import {TIERS} from '@moonwake/contracts/user';
+import {eq} from 'drizzle-orm';
+import {z} from 'zod';
+
+import type {Fakes} from './fakes/createFakes';
+import {FAKE_MODES} from './fakes/fakeControl';
+import {TEST_LOGINS} from './testLogins';
+
+const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
+
+function assertLoopbackClient(ip: string): void {
+  if (!LOOPBACK_ADDRESSES.includes(ip)) {
+    throw new ApiError('not_found', `Dev controls do not serve ip=${ip}`);
+  }
+}
+
+export function registerDevRoutes(
+  app: App,
+  dependencies: Dependencies,
+  fakes: Fakes,
+): void {
+  app.get(
+    '/dev/mail',
+    {schema: {querystring: codeRequestSchema}},
+    ({ip, query}) => {
+      // The dev panel on a phone reads the codes of the test logins.
+      if (!TEST_LOGINS.some(({email}) => email === query.email)) {
+        assertLoopbackClient(ip);
+      }
+      const code = fakes.mail.getLastCode(query.email);
+      if (!code) {
+        throw new ApiError(
+          'not_found',
+          `No code was sent to email=${query.email}`,
+        );
+      }
+      return {code};
+    },
+  );
+
+  app.patch(
+    '/dev/users/:id',
+    {
+      schema: {
+        params: idParamsSchema,
+        body: z
+          .object({tier: z.enum(TIERS), isModerator: z.boolean()})
+          .partial(),
+      },
+    },
+    async ({ip, params, body}, reply) => {
+      assertLoopbackClient(ip);
+      await dependencies.database
+        .update(users)
+        .set({...body, tierExpiresAt: null})
+        .where(eq(users.id, params.id));
+      return reply.status(204).send();
+    },
+  );
+
+  app.put(
+    '/dev/fakes/:name',
+    {
+      schema: {
+        params: z.object({name: z.enum(Object.keys(fakes) as (keyof Fakes)[])}),
+        body: z.object({
+          mode: z.enum(FAKE_MODES),
+          delayMs: z.int32().min(0).optional(),
+        }),
+      },
+    },
+    ({ip, params, body}, reply) => {
+      assertLoopbackClient(ip);
+      fakes[params.name].setMode(body.mode, body.delayMs);
+      return reply.status(204).send();
+    },
+  );
+
+  app.post(
+    '/dev/jobs/:name',
+    {schema: {params: z.object({name: z.enum(['purge-deleted-data'])})}},
+    async ({ip, params}, reply) => {
+      assertLoopbackClient(ip);
+      await runJob(dependencies, params.name, {});
+      return reply.status(204).send();
+    },
+  );
+}

@@ -1,0 +1,22 @@
+import {
+  createFakeMailer,
+  type CodeListener,
+  type FakeMailer,
+} from './fakeMailer';
+import {createFakeTranscriber, type FakeTranscriber} from './fakeTranscriber';
+
+/** The keys are the names that `PUT /dev/fakes/:name` accepts. */
+export type Fakes = {
+  mail: FakeMailer;
+  transcription: FakeTranscriber;
+};
+
+export function createFakes(options: {
+  delayMs: number;
+  onCodeSent?: CodeListener;
+}): Fakes {
+  return {
+    mail: createFakeMailer(options.onCodeSent),
+    transcription: createFakeTranscriber(options.delayMs),
+  };
+}
