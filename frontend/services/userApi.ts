@@ -1,0 +1,18 @@
+import {
+  userSchema,
+  type UpdateUserRequest,
+  type User,
+} from '@moonwake/contracts/user';
+
+import type {ApiClient} from './apiClient';
+
+export function fetchUser(client: ApiClient): Promise<User> {
+  return client.sendRequest({url: '/me'}, userSchema);
+}
+
+export function updateUser(
+  client: ApiClient,
+  data: UpdateUserRequest,
+): Promise<User> {
+  return client.sendRequest({method: 'PATCH', url: '/me', data}, userSchema);
+}

@@ -1,0 +1,85 @@
+import type {Session} from '@moonwake/contracts/auth';
+import {createStore, type StoreApi} from 'zustand/vanilla';
+
+import type {Adapters} from '@/adapters/types';
+import {ignoreError} from '@/utils/ignoreError';
+
+import {createAccount, type Account} from './account';
+import {
+  readStoredSession,
+  removeStoredSession,
+  writeStoredSession,
+} from './storedSession';
+
+type SessionState = {
+  account: Account | null;
+  /** True if the server, not the user, ended the last session. */
+  hasSessionExpired: boolean;
+  /** Signs in from secure storage without using the network. */
+  restoreSession: () => Promise<void>;
+  signIn: (session: Session) => Promise<void>;
+  signOut: () => Promise<void>;
+};
+
+export type SessionStore = StoreApi<SessionState>;
+
+export function createSessionStore(
+  adapters: Adapters,
+  getTranscriptionLanguage: () => string | null,
+): SessionStore {
+  const {secureStorage} = adapters;
+  let isEndingSession = false;
+
+  function openAccount(session: Session): void {
+    const account = createAccount({
+      adapters,
+      session,
+      getTranscriptionLanguage,
+      onUnauthenticated: () => void endSession({hasSessionExpired: true}),
+    });
+    store.setState({account, hasSessionExpired: false});
+    void account.refreshAccount();
+  }
+
+  /** Unsynced dreams stay in storage until the same account signs in again. */
+  async function endSession({
+    hasSessionExpired,
+  }: {
+    hasSessionExpired: boolean;
+  }): Promise<void> {
+    const {account} = store.getState();
+    if (!account || isEndingSession) {
+      return;
+    }
+    isEndingSession = true;
+    await account.closeAccount();
+    await removeStoredSession(secureStorage).catch(ignoreError);
+    await account.journal.clearSyncedData().catch(ignoreError);
+    isEndingSession = false;
+    store.setState({account: null, hasSessionExpired});
+  }
+
+  const store = createStore<SessionState>((_set, get) => ({
+    account: null,
+    hasSessionExpired: false,
+
+    async restoreSession() {
+      const session = await readStoredSession(secureStorage);
+      if (session) {
+        openAccount(session);
+      }
+    },
+
+    async signIn(session) {
+      await writeStoredSession(secureStorage, session);
+      openAccount(session);
+    },
+
+    signOut() {
+      // Not awaited, so that signing out works offline.
+      get().account?.revokeToken().catch(ignoreError);
+      return endSession({hasSessionExpired: false});
+    },
+  }));
+  return store;
+}
