@@ -1,0 +1,15 @@
+import {Tabs} from 'expo-router/js-tabs';
+import type {ReactElement} from 'react';
+
+import TabBar from '@/components/app/TabBar';
+
+export default function BottomTabsLayout(): ReactElement {
+  return (
+    <Tabs
+      screenOptions={{headerShown: false}}
+      tabBar={props => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="index" />
+    </Tabs>
+  );
+}

@@ -1,0 +1,58 @@
+import {useState, type ReactElement} from 'react';
+
+import CalendarPage from '@/components/calendar/CalendarPage';
+import IconButton from '@/components/common/IconButton';
+import IndexTabs, {type IndexTab} from '@/components/common/IndexTabs';
+import Screen from '@/components/common/Screen';
+import TabHeader from '@/components/common/TabHeader';
+import DreamList from '@/components/journal/DreamList';
+import EmptyJournal from '@/components/journal/EmptyJournal';
+import JournalSearch from '@/components/journal/JournalSearch';
+import JournalStatus from '@/components/journal/JournalStatus';
+import {useListedRecords} from '@/hooks/journal/useRecords';
+
+type JournalPage = 'dreams' | 'calendar';
+
+const TABS: IndexTab<JournalPage>[] = [
+  {value: 'dreams', label: 'Dreams', pageColor: 'surfaceVariant'},
+  {value: 'calendar', label: 'Calendar', pageColor: 'surface'},
+];
+
+export default function JournalRoute(): ReactElement {
+  const records = useListedRecords();
+  const [page, setPage] = useState<JournalPage>('dreams');
+  const [query, setQuery] = useState<string | null>(null);
+
+  if (query !== null) {
+    return (
+      <Screen>
+        <JournalSearch
+          records={records}
+          query={query}
+          onChangeQuery={setQuery}
+          onClose={() => setQuery(null)}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <TabHeader title="Journal">
+        <IconButton
+          icon="search-outline"
+          label="Search"
+          onPress={() => setQuery('')}
+        />
+      </TabHeader>
+      <IndexTabs tabs={TABS} selectedValue={page} onSelect={setPage} />
+      {page === 'dreams' && (
+        <DreamList
+          records={records}
+          header={<JournalStatus records={records} />}
+          emptyContent={<EmptyJournal />}
+        />
+      )}
+      {page === 'calendar' && <CalendarPage records={records} />}
+    </Screen>
+  );
+}

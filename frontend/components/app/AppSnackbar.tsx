@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import {Snackbar} from 'react-native-paper';
+import {useStore} from 'zustand';
+
+import {CARD_RADIUS} from '@/constants/layout';
+import {useRuntime} from '@/hooks/useRuntime';
+
+/** Clears the tab bar and the footer buttons. */
+const BOTTOM_OFFSET = 84;
+const DURATION_MS = 4000;
+
+export default function AppSnackbar(): ReactElement | null {
+  const {message, hideSnackbar} = useStore(useRuntime().snackbarStore);
+  const keyboardHeight = useKeyboardState(state =>
+    state.isVisible ? state.height : 0,
+  );
+  if (!message) {
+    return null;
+  }
+  return (
+    <Snackbar
+      key={message}
+      visible
+      duration={DURATION_MS}
+      onDismiss={hideSnackbar}
+      wrapperStyle={{bottom: BOTTOM_OFFSET + keyboardHeight}}
+      style={{borderRadius: CARD_RADIUS, marginHorizontal: 16}}
+    >
+      {message}
+    </Snackbar>
+  );
+}

@@ -1,0 +1,3 @@
+import {runExpo} from './runExpo';
+
+await runExpo('dev/app', ['export', '--platform', 'web', '--no-minify']);
