@@ -5,12 +5,10 @@ import {serializeUser, updateUser} from '../services/users/users';
 import type {App} from './types';
 
 export function registerMeRoutes(app: App, dependencies: Dependencies): void {
-  const {getCurrentTime} = dependencies;
-
   app.get(
     '/me',
     {schema: {summary: 'Get the signed-in user', response: {200: userSchema}}},
-    request => serializeUser(request.user, getCurrentTime()),
+    request => serializeUser(request.user, dependencies.getCurrentTime()),
   );
 
   app.patch(
@@ -24,7 +22,7 @@ export function registerMeRoutes(app: App, dependencies: Dependencies): void {
     },
     async request => {
       const user = await updateUser(dependencies, request.user, request.body);
-      return serializeUser(user, getCurrentTime());
+      return serializeUser(user, dependencies.getCurrentTime());
     },
   );
 }

@@ -22,7 +22,7 @@ export default function RecordingTimer(): ReactElement {
       <Text
         role="timer"
         variant="display"
-        style={{fontVariant: ['tabular-nums']}}
+        style={{fontVariant: ['tabular-nums'], letterSpacing: -1}}
         className="mt-2 px-2"
       >
         {formatDuration(recordedSeconds * 1000)}
