@@ -99,6 +99,8 @@ export default defineConfig(
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'no-nested-ternary': 'error',
+      // A Playwright or Vitest fixture must destructure its first parameter.
+      'no-empty-pattern': ['error', {allowObjectPatternsAsParameters: true}],
     },
   },
   {files: ['**/*.js'], languageOptions: {globals: globals.node}},

@@ -50,6 +50,7 @@ export default defineConfig({
   },
   projects: [
     {name: 'e2e', testDir: 'e2e/tests'},
+    {name: 'bench', testDir: 'bench/preview', timeout: 900_000},
     ...[DEFAULT_VIEWPORT, SMALL_VIEWPORT].map(viewport => ({
       name: `screenshots-${viewport.width}`,
       testDir: 'e2e/screenshots',

@@ -37,8 +37,12 @@ export async function setRating(page: Page, label: string, rating: number) {
 
 export async function startRecording(page: Page, durationSeconds: number) {
   await getButton(page, 'Start recording').click();
-  const readSeconds = async () =>
-    Number((await page.getByRole('timer').innerText()).split(':')[1]);
+  async function readSeconds() {
+    const [minutes, seconds] = (
+      await page.getByRole('timer').innerText()
+    ).split(':');
+    return Number(minutes) * 60 + Number(seconds);
+  }
   await expect
     .poll(readSeconds, {
       timeout: (durationSeconds + 20) * 1000,

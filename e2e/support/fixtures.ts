@@ -9,13 +9,13 @@ import {createTestApi} from './api';
 /** Each worker has its own backend, so a test can change the mode of a fake. */
 export const test = baseTest.extend({
   serverEnvironment: [{}, {scope: 'worker', option: true}],
-  previewDirectory: ['dev/app/dist', {scope: 'worker', option: true}],
 
   previewUrl: [
-    async ({previewDirectory}, provideFixture) => {
-      const server = createServer(
-        sirv(previewDirectory, {single: true}),
-      ).listen(0, '127.0.0.1');
+    async ({}, provideFixture) => {
+      const server = createServer(sirv('dev/app/dist', {single: true})).listen(
+        0,
+        '127.0.0.1',
+      );
       await once(server, 'listening');
       await provideFixture(`http://localhost:${server.address().port}`);
       server.close();

@@ -1,6 +1,7 @@
 import {router} from 'expo-router';
 import {useRef, useState} from 'react';
 
+import {openDraft} from '@/sync/record/drafts';
 import {
   getLatestFields,
   hasModifiedDraft,
@@ -45,7 +46,8 @@ export function useDreamEditor(record: DreamRecord): DreamEditor {
   const isFinishing = useRef(false);
   useDraftLifetime(record.id);
 
-  const fields = getLatestFields(record);
+  // The record has no draft on the first render or during the exit animation.
+  const fields = getLatestFields(openDraft(record, new Date()));
   const recordings = listLatestRecordings(record);
   const errors = findDraftErrors(fields, recordings.length > 0);
 
