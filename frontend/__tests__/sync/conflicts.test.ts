@@ -109,6 +109,19 @@ it('drops the deletion of a dream that the other device edited', async ({
   expect(otherDevice.listBodies()).toEqual([FIRST_EDIT]);
 });
 
+it('drops a deletion when an older draft hid the edit from the other device', async ({
+  device,
+  otherDevice,
+}) => {
+  await otherDevice.journal.openDraft(id);
+  await editAndSync(device, {body: FIRST_EDIT});
+  await otherDevice.syncUntilIdle();
+
+  await deleteAndSync(otherDevice);
+
+  expect(otherDevice.listBodies()).toEqual([FIRST_EDIT]);
+});
+
 it('treats Save as a conflict when a pull arrived while the editor was open', async ({
   device,
   otherDevice,

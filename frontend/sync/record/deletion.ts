@@ -14,6 +14,8 @@ export function requestDeletion(
     ? applyEdit(discardDraft(record, conflictCopyId), {
         conflictCopyId,
         isDeletion: true,
+        // Journal shows the draft, which hides any text pulled since it began.
+        baseline: record.draft?.baseline,
       })
     : completeDeletion(record);
 }
