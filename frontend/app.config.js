@@ -31,6 +31,7 @@ module.exports = {
     ['expo-router', {sitemap: false}],
     'expo-font',
     'expo-localization',
+    'expo-image',
     ['expo-secure-store', {faceIDPermission: false}],
     [
       'expo-splash-screen',

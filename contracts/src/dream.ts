@@ -1,5 +1,7 @@
 import {z} from 'zod';
 
+import {mediaItemSchema} from './media';
+
 /** Ordered from the narrowest audience to the widest. */
 export const VISIBILITIES = ['private', 'friends', 'public'] as const;
 export const INPUT_MODES = ['text', 'voice'] as const;
@@ -25,6 +27,7 @@ export const dreamSchema = z.object({
   visibility: z.enum(VISIBILITIES),
   inputMode: z.enum(INPUT_MODES),
   recordings: z.array(z.object({audioKey: z.string(), durationMs: z.number()})),
+  media: z.array(mediaItemSchema).describe('Newest first.'),
   hidden: z.boolean(),
   revision: z.number().describe('Counts the edits made by the owner.'),
   changeSequence: z

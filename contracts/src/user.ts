@@ -39,5 +39,6 @@ export const updateUserRequestSchema = z.object({
     .optional(),
 });
 
+export type Tier = (typeof TIERS)[number];
 export type User = z.infer<typeof userSchema>;
 export type UpdateUserRequest = z.infer<typeof updateUserRequestSchema>;

@@ -1,17 +1,15 @@
 import {ApiError} from '@moonwake/backend/apiError';
-import {users} from '@moonwake/backend/db/tables/users';
 import type {Dependencies} from '@moonwake/backend/dependencies';
 import {runJob} from '@moonwake/backend/jobs/startWorker';
 import type {App} from '@moonwake/backend/routes/types';
 import {codeRequestSchema} from '@moonwake/contracts/auth';
 import {idParamsSchema} from '@moonwake/contracts/identifiers';
-import {TIERS} from '@moonwake/contracts/user';
-import {eq} from 'drizzle-orm';
 import {z} from 'zod';
 
 import type {Fakes} from './fakes/createFakes';
 import {FAKE_MODES} from './fakes/fakeControl';
 import {TEST_LOGINS} from './testLogins';
+import {applyUserSettings, userSettingsSchema} from './userSettings';
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
 
@@ -50,17 +48,12 @@ export function registerDevRoutes(
     {
       schema: {
         params: idParamsSchema,
-        body: z
-          .object({tier: z.enum(TIERS), isModerator: z.boolean()})
-          .partial(),
+        body: userSettingsSchema,
       },
     },
     async ({ip, params, body}, reply) => {
       assertLoopbackClient(ip);
-      await dependencies.database
-        .update(users)
-        .set({...body, tierExpiresAt: null})
-        .where(eq(users.id, params.id));
+      await applyUserSettings(dependencies, params.id, body);
       return reply.status(204).send();
     },
   );

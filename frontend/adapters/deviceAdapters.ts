@@ -1,14 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {randomUUID} from 'expo-crypto';
+import {Image} from 'expo-image';
 import {openSettings} from 'expo-linking';
 import {addNetworkStateListener} from 'expo-network';
 
 import {expoAudioPlayback} from './audioPlayback/expoAudioPlayback';
 import NativeDatePicker from './datePicker/NativeDatePicker';
+import {
+  deleteSharedFiles,
+  expoFileSharing,
+} from './fileSharing/expoFileSharing';
 import {createExpoRecorder} from './recorder/expoRecorder';
 import {expoRecordingFiles} from './recordingFiles/expoRecordingFiles';
 import {expoSecureStorage} from './storage/expoSecureStorage';
 import type {Adapters} from './types';
+import ExpoVideoPlayer from './videoPlayer/ExpoVideoPlayer';
 
 export function createDeviceAdapters(apiBaseUrl: string): Adapters {
   return {
@@ -18,7 +24,13 @@ export function createDeviceAdapters(apiBaseUrl: string): Adapters {
     recorder: createExpoRecorder(),
     recordingFiles: expoRecordingFiles,
     audioPlayback: expoAudioPlayback,
+    fileSharing: expoFileSharing,
     DatePicker: NativeDatePicker,
+    VideoPlayer: ExpoVideoPlayer,
+    async clearFileCaches() {
+      await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+      deleteSharedFiles();
+    },
     createId: randomUUID,
     openSettings,
     subscribeToNetwork(listener) {

@@ -2,9 +2,11 @@ import type {ComponentType} from 'react';
 
 import type {AudioPlayback} from './audioPlayback/types';
 import type {DatePickerProps} from './datePicker/types';
+import type {FileSharing} from './fileSharing/types';
 import type {Recorder} from './recorder/types';
 import type {RecordingFiles} from './recordingFiles/types';
 import type {KeyValueStorage, SecureStorage} from './storage/types';
+import type {VideoPlayerProps} from './videoPlayer/types';
 
 /** The device capabilities that an entry point passes to `AppRoot`. */
 export type Adapters = {
@@ -14,7 +16,11 @@ export type Adapters = {
   recorder: Recorder;
   recordingFiles: RecordingFiles;
   audioPlayback: AudioPlayback;
+  fileSharing: FileSharing;
   DatePicker: ComponentType<DatePickerProps>;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
+  /** Removes downloaded images and shared copies, which belong to one account. */
+  clearFileCaches: () => Promise<void>;
   createId: () => string;
   openSettings: () => Promise<void>;
   /** Calls `listener` when the network changes. Returns an unsubscribe function. */

@@ -11,7 +11,14 @@ export function useAccountLifecycle(account: Account): void {
   const {subscribeToNetwork} = useRuntime().adapters;
 
   useEffect(
-    () => subscribeToNetwork(() => void account.refreshAccount()),
+    () =>
+      subscribeToNetwork(() => {
+        void account.refreshAccount();
+        void account.queryClient.refetchQueries({
+          type: 'active',
+          predicate: query => query.state.status === 'error',
+        });
+      }),
     [account, subscribeToNetwork],
   );
 

@@ -21,7 +21,7 @@ export type ApiClient = {
     config: AxiosRequestConfig,
     schema: z.ZodType<Body>,
   ) => Promise<Body>;
-  getFileSource: (storageKey: string) => FileSource;
+  getFileSource: (storageKey: string, size?: 'thumbnail') => FileSource;
 };
 
 type Options = {
@@ -51,6 +51,13 @@ function parseResponse<Body>(
       );
 }
 
+// axios labels a POST or PUT without a body as a form, which the API refuses.
+function omitEmptyContentType(config: AxiosRequestConfig): AxiosRequestConfig {
+  return config.data === undefined
+    ? {...config, headers: {'Content-Type': false}}
+    : config;
+}
+
 export function createApiClient(options: Options): ApiClient {
   const {baseUrl, token, signal} = options;
   const headers: Record<string, string> = token
@@ -67,12 +74,14 @@ export function createApiClient(options: Options): ApiClient {
   return {
     async sendRequest(config, schema) {
       try {
-        const response = await httpClient.request(config).catch(() => {
-          throw new RequestError(
-            'unreachable',
-            `No response for url=${config.url}`,
-          );
-        });
+        const response = await httpClient
+          .request(omitEmptyContentType(config))
+          .catch(() => {
+            throw new RequestError(
+              'unreachable',
+              `No response for url=${config.url}`,
+            );
+          });
         const body = parseResponse(response, schema);
         options.onRequestSettled?.(true);
         return body;
@@ -85,8 +94,8 @@ export function createApiClient(options: Options): ApiClient {
       }
     },
 
-    getFileSource: storageKey => ({
-      uri: `${baseUrl}/files/${storageKey}`,
+    getFileSource: (storageKey, size) => ({
+      uri: `${baseUrl}/files/${storageKey}${size ? `?size=${size}` : ''}`,
       headers,
     }),
   };

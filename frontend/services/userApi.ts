@@ -1,3 +1,4 @@
+import {usageSchema, type Usage} from '@moonwake/contracts/quotas';
 import {
   userSchema,
   type UpdateUserRequest,
@@ -8,6 +9,10 @@ import type {ApiClient} from './apiClient';
 
 export function fetchUser(client: ApiClient): Promise<User> {
   return client.sendRequest({url: '/me'}, userSchema);
+}
+
+export function fetchUsage(client: ApiClient): Promise<Usage> {
+  return client.sendRequest({url: '/me/usage'}, usageSchema);
 }
 
 export function updateUser(

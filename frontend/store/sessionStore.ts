@@ -55,6 +55,7 @@ export function createSessionStore(
     await account.closeAccount();
     await removeStoredSession(secureStorage).catch(ignoreError);
     await account.journal.clearSyncedData().catch(ignoreError);
+    await adapters.clearFileCaches().catch(ignoreError);
     isEndingSession = false;
     store.setState({account: null, hasSessionExpired});
   }

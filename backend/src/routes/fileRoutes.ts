@@ -4,7 +4,7 @@ import {z} from 'zod';
 
 import {ApiError} from '../apiError';
 import type {Dependencies} from '../dependencies';
-import {getOwnUpload} from '../services/uploads/uploads';
+import {getReadableFile} from '../services/files/fileAccess';
 import type {App} from './types';
 
 const UNSATISFIABLE_RANGE = -1;
@@ -19,13 +19,17 @@ export function registerFileRoutes(
       schema: {
         summary: 'Download a file or one byte range of it',
         params: z.object({storageKey: storageKeySchema}),
+        querystring: z.object({size: z.literal('thumbnail').optional()}),
       },
     },
-    async ({user, params, headers}, reply) => {
-      const {storageKey, byteCount, contentType} = await getOwnUpload(
+    async ({user, params, query, headers}, reply) => {
+      const {storageKey, byteCount, contentType} = await getReadableFile(
         database,
-        user.id,
-        params.storageKey,
+        user,
+        {
+          storageKey: params.storageKey,
+          isThumbnail: query.size === 'thumbnail',
+        },
       );
 
       const ranges = parseRange(byteCount, headers.range ?? '', {

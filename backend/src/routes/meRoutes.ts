@@ -1,6 +1,8 @@
+import {usageSchema} from '@moonwake/contracts/quotas';
 import {updateUserRequestSchema, userSchema} from '@moonwake/contracts/user';
 
 import type {Dependencies} from '../dependencies';
+import {getUsage} from '../services/quotas/usage';
 import {serializeUser, updateUser} from '../services/users/users';
 import type {App} from './types';
 
@@ -9,6 +11,17 @@ export function registerMeRoutes(app: App, dependencies: Dependencies): void {
     '/me',
     {schema: {summary: 'Get the signed-in user', response: {200: userSchema}}},
     request => serializeUser(request.user, dependencies.getCurrentTime()),
+  );
+
+  app.get(
+    '/me/usage',
+    {
+      schema: {
+        summary: "Get this month's usage and limits",
+        response: {200: usageSchema},
+      },
+    },
+    request => getUsage(dependencies, request.user),
   );
 
   app.patch(

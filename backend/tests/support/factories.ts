@@ -24,6 +24,18 @@ export async function createTestUser(email = createEmail()) {
   return {...body.user, token: body.token};
 }
 
+/** Sets `tier`, `isModerator` or `usage` through the dev controls. */
+export async function configureTestUser(user, values: object) {
+  const response = await sendRequest(
+    null,
+    'PATCH',
+    `/dev/users/${user.id}`,
+    values,
+  );
+  expect(response.status).toBe(204);
+  return user;
+}
+
 export function createDreamRequest(fields = {}) {
   return {
     id: randomUUID(),

@@ -9,7 +9,33 @@ export const Paths = {
 
 const createdDirectories = new Set<string>();
 
+export class Directory {
+  uri: string;
+
+  constructor(...segments: string[]) {
+    this.uri = segments.join('/');
+  }
+
+  get exists() {
+    return createdDirectories.has(this.uri);
+  }
+
+  create() {
+    createdDirectories.add(this.uri);
+  }
+
+  delete() {
+    createdDirectories.delete(this.uri);
+    [...contentsByUri.keys()]
+      .filter(uri => uri.startsWith(this.uri))
+      .forEach(uri => contentsByUri.delete(uri));
+  }
+}
+
 export class File {
+  static downloadFileAsync = jest.fn(async (_url, file) =>
+    file.write('downloaded'),
+  );
   uri: string;
   name: string;
 
@@ -27,14 +53,18 @@ export class File {
   }
 
   get parentDirectory() {
-    return {create: () => createdDirectories.add(path.dirname(this.uri))};
+    return new Directory(path.dirname(this.uri));
+  }
+
+  write(content: string) {
+    if (!this.parentDirectory.exists) {
+      throw new Error(`The directory of uri=${this.uri} does not exist`);
+    }
+    contentsByUri.set(this.uri, content);
   }
 
   async move(destination: File) {
-    if (!createdDirectories.has(path.dirname(destination.uri))) {
-      throw new Error(`The directory of uri=${destination.uri} does not exist`);
-    }
-    contentsByUri.set(destination.uri, contentsByUri.get(this.uri));
+    destination.write(contentsByUri.get(this.uri));
     this.delete();
   }
 

@@ -66,6 +66,7 @@ beforeEach(async ({device, user}) => {
     secureStorage: createMemoryStorage(),
     recordingFiles: device.files,
     recorder: createFakeRecorder(device.files),
+    clearFileCaches: async () => {},
     createId: randomUUID,
   };
   await createTestDream(user, {body: BODY});

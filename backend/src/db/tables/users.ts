@@ -22,6 +22,8 @@ export const users = pgTable('users', {
   lastChangeSequence: bigint({mode: 'number'}).notNull().default(0),
   termsAcceptedAt: timestamp({withTimezone: true}).notNull().defaultNow(),
   createdAt: timestamp({withTimezone: true}).notNull().defaultNow(),
+  /** Set between the request to delete the account and its purge. */
+  deletedAt: timestamp({withTimezone: true}),
 });
 
 export type UserRow = typeof users.$inferSelect;

@@ -1,7 +1,7 @@
 import type {CreateDreamRequest} from '@moonwake/contracts/dreamRequests';
 import {min} from 'date-fns/min';
 
-import {dreams, type DreamRow} from '../../db/tables/dreams';
+import {dreams} from '../../db/tables/dreams';
 import type {Dependencies} from '../../dependencies';
 import {withUserLock} from '../users/userLock';
 import {allocateChangeSequence} from './dreamChanges';
@@ -13,13 +13,14 @@ import {
   findTombstoneOwnerId,
 } from './dreamLookup';
 import {retainRecordings} from './recordingReferences';
+import {DREAM_COLUMNS, type DreamWithMedia} from './serializeDream';
 
 /** Idempotent by `request.id`: a repeated request returns the stored dream. */
 export function createDream(
   {database, getCurrentTime}: Dependencies,
   userId: string,
   request: CreateDreamRequest,
-): Promise<{dream: DreamRow; isCreated: boolean}> {
+): Promise<{dream: DreamWithMedia; isCreated: boolean}> {
   return withUserLock(database, userId, async transaction => {
     const existingDream = await findOwnDream(transaction, userId, request.id);
     if (existingDream) {
@@ -48,7 +49,7 @@ export function createDream(
         updatedAt: now,
       })
       .onConflictDoNothing()
-      .returning();
+      .returning(DREAM_COLUMNS);
     if (!dream) {
       // The id belongs to another user's dream.
       throw createDreamNotFoundError(request.id);

@@ -4,10 +4,14 @@ import {and, eq, gt, lte, sql, type SQL} from 'drizzle-orm';
 
 import type {Transaction} from '../../db/database';
 import {definePreparedQuery, getOnlyRow} from '../../db/queries';
-import {dreams, dreamTombstones} from '../../db/tables/dreams';
+import {dreams, dreamTombstones, type DreamRow} from '../../db/tables/dreams';
 import {users, type UserRow} from '../../db/tables/users';
 import type {Dependencies} from '../../dependencies';
-import {serializeDream} from './serializeDream';
+import {
+  DREAM_COLUMNS,
+  serializeDream,
+  type DreamWithMedia,
+} from './serializeDream';
 
 function isInSequenceRange(
   table: typeof dreams | typeof dreamTombstones,
@@ -21,7 +25,7 @@ function isInSequenceRange(
 
 const getChangedDreamsQuery = definePreparedQuery(database =>
   database
-    .select()
+    .select(DREAM_COLUMNS)
     .from(dreams)
     .where(isInSequenceRange(dreams))
     .orderBy(dreams.changeSequence)
@@ -51,6 +55,26 @@ export async function allocateChangeSequence(
     .returning({lastChangeSequence: users.lastChangeSequence})
     .then(getOnlyRow);
   return lastChangeSequence;
+}
+
+/**
+ * Updates a dream so that the owner's devices pull it again. Call it without
+ * `values` after changing its media. `transaction` must hold the owner's lock.
+ */
+export async function applyDreamChange(
+  transaction: Transaction,
+  dream: Pick<DreamRow, 'id' | 'userId'>,
+  values: Partial<DreamRow> = {},
+): Promise<DreamWithMedia> {
+  return transaction
+    .update(dreams)
+    .set({
+      ...values,
+      changeSequence: await allocateChangeSequence(transaction, dream.userId),
+    })
+    .where(eq(dreams.id, dream.id))
+    .returning(DREAM_COLUMNS)
+    .then(getOnlyRow);
 }
 
 export async function listDreamChanges(

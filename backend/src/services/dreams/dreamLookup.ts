@@ -2,8 +2,12 @@ import {and, eq} from 'drizzle-orm';
 
 import {ApiError} from '../../apiError';
 import type {QueryExecutor} from '../../db/database';
-import {dreams, dreamTombstones, type DreamRow} from '../../db/tables/dreams';
-import {serializeDream} from './serializeDream';
+import {dreams, dreamTombstones} from '../../db/tables/dreams';
+import {
+  DREAM_COLUMNS,
+  serializeDream,
+  type DreamWithMedia,
+} from './serializeDream';
 
 export function createDreamNotFoundError(dreamId: string): ApiError {
   return new ApiError('not_found', `Dream id=${dreamId} was not found`);
@@ -14,7 +18,7 @@ export function createDreamDeletedError(dreamId: string): ApiError {
 }
 
 export function assertBaseRevision(
-  dream: DreamRow,
+  dream: DreamWithMedia,
   baseRevision: number,
 ): void {
   if (baseRevision !== dream.revision) {
@@ -30,9 +34,9 @@ export async function findOwnDream(
   executor: QueryExecutor,
   userId: string,
   dreamId: string,
-): Promise<DreamRow | undefined> {
+): Promise<DreamWithMedia | undefined> {
   const [dream] = await executor
-    .select()
+    .select(DREAM_COLUMNS)
     .from(dreams)
     .where(and(eq(dreams.id, dreamId), eq(dreams.userId, userId)));
   return dream;
@@ -42,7 +46,7 @@ export async function getOwnDream(
   executor: QueryExecutor,
   userId: string,
   dreamId: string,
-): Promise<DreamRow> {
+): Promise<DreamWithMedia> {
   const dream = await findOwnDream(executor, userId, dreamId);
   if (!dream) {
     throw createDreamNotFoundError(dreamId);

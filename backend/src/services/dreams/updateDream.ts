@@ -1,12 +1,9 @@
 import {isDeepStrictEqual} from 'node:util';
 import type {UpdateDreamRequest} from '@moonwake/contracts/dreamRequests';
-import {eq} from 'drizzle-orm';
 
-import {getOnlyRow} from '../../db/queries';
-import {dreams, type DreamRow} from '../../db/tables/dreams';
 import type {Dependencies} from '../../dependencies';
 import {withUserLock} from '../users/userLock';
-import {allocateChangeSequence} from './dreamChanges';
+import {applyDreamChange} from './dreamChanges';
 import {assertDreamDateNotInFuture} from './dreamDate';
 import {
   assertBaseRevision,
@@ -16,13 +13,14 @@ import {
   findTombstoneOwnerId,
 } from './dreamLookup';
 import {releaseRecordings, retainRecordings} from './recordingReferences';
+import type {DreamWithMedia} from './serializeDream';
 
 export function updateDream(
   {database, getCurrentTime}: Dependencies,
   userId: string,
   dreamId: string,
   {baseRevision, ...fields}: UpdateDreamRequest,
-): Promise<DreamRow> {
+): Promise<DreamWithMedia> {
   return withUserLock(database, userId, async transaction => {
     const dream = await findOwnDream(transaction, userId, dreamId);
     if (!dream) {
@@ -42,17 +40,11 @@ export function updateDream(
     if (fields.dreamDate) {
       assertDreamDateNotInFuture(fields.dreamDate, now);
     }
-    const updatedDream = await transaction
-      .update(dreams)
-      .set({
-        ...fields,
-        revision: dream.revision + 1,
-        changeSequence: await allocateChangeSequence(transaction, userId),
-        updatedAt: now,
-      })
-      .where(eq(dreams.id, dreamId))
-      .returning()
-      .then(getOnlyRow);
+    const updatedDream = await applyDreamChange(transaction, dream, {
+      ...fields,
+      revision: dream.revision + 1,
+      updatedAt: now,
+    });
     if (fields.recordings) {
       await retainRecordings(transaction, userId, fields.recordings);
       await releaseRecordings(transaction, dream.recordings, now);

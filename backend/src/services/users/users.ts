@@ -1,19 +1,25 @@
-import type {UpdateUserRequest, User} from '@moonwake/contracts/user';
+import type {Tier, UpdateUserRequest, User} from '@moonwake/contracts/user';
 import {eq} from 'drizzle-orm';
 
 import {getOnlyRow} from '../../db/queries';
 import {users, type UserRow} from '../../db/tables/users';
 import type {Dependencies} from '../../dependencies';
 
+/** A paid tier is free from the instant that it expires. */
+export function getEffectiveTier(
+  {tier, tierExpiresAt}: UserRow,
+  now: Date,
+): Tier {
+  return tierExpiresAt !== null && tierExpiresAt <= now ? 'free' : tier;
+}
+
 export function serializeUser(user: UserRow, now: Date): User {
-  const isTierExpired =
-    user.tierExpiresAt !== null && user.tierExpiresAt <= now;
   return {
     id: user.id,
     email: user.email,
     displayName: user.displayName,
     country: user.country,
-    tier: isTierExpired ? 'free' : user.tier,
+    tier: getEffectiveTier(user, now),
     tierExpiresAt: user.tierExpiresAt?.toISOString() ?? null,
     facePhotoKey: user.facePhotoKey,
     faceConsentAt: user.faceConsentAt?.toISOString() ?? null,

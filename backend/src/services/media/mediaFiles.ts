@@ -1,0 +1,51 @@
+import {randomUUID} from 'node:crypto';
+import sharp from 'sharp';
+
+import type {FileStorage} from '../../adapters/fileStorage/types';
+
+const THUMBNAIL_SIZE = 640;
+const MAX_THUMBNAIL_BYTES = 60_000;
+
+type MediaFileColumns = {
+  storageKey: string;
+  contentType: string;
+  byteCount: number;
+  thumbnailKey: string;
+  thumbnailByteCount: number;
+};
+
+/** A highly detailed image is scaled down until it fits `MAX_THUMBNAIL_BYTES`. */
+async function createThumbnail(
+  image: Buffer,
+  size = THUMBNAIL_SIZE,
+): Promise<Buffer> {
+  const thumbnail = await sharp(image)
+    .resize(size, size, {fit: 'inside'})
+    .jpeg({quality: 72})
+    .toBuffer();
+  return thumbnail.length <= MAX_THUMBNAIL_BYTES
+    ? thumbnail
+    : createThumbnail(image, Math.round(size * 0.8));
+}
+
+/** Stores `content` and a thumbnail of `poster`, and returns the media item's file columns. */
+export async function storeMediaFiles(
+  fileStorage: FileStorage,
+  content: Blob,
+  poster: Buffer,
+): Promise<MediaFileColumns> {
+  const thumbnail = await createThumbnail(poster);
+  const storageKey = randomUUID();
+  const thumbnailKey = `${storageKey}-thumbnail`;
+  await Promise.all([
+    fileStorage.writeFile(storageKey, content),
+    fileStorage.writeFile(thumbnailKey, new Blob([thumbnail])),
+  ]);
+  return {
+    storageKey,
+    contentType: content.type,
+    byteCount: content.size,
+    thumbnailKey,
+    thumbnailByteCount: thumbnail.length,
+  };
+}
