@@ -15,7 +15,12 @@ const configSchema = z.object({
     .default('info'),
   TRUSTED_PROXIES: z.string().optional(),
   HASH_SECRET: z.string().min(32),
-  STORAGE_DIRECTORY: z.string(),
+
+  STORAGE_DIRECTORY: z.string().default(''),
+  S3_BUCKET_URL: httpUrlSchema.optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().default(''),
+  S3_SECRET_ACCESS_KEY: z.string().default(''),
 
   SMTP_URL: z.url({protocol: /^smtps?$/}),
   MAIL_FROM: z.string(),
@@ -37,6 +42,18 @@ const configSchema = z.object({
 export type Config = z.infer<typeof configSchema>;
 export type Environment = Record<string, string | undefined>;
 
+function assertStorageConfigured(config: Config): void {
+  const requiredNames = config.S3_BUCKET_URL
+    ? (['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const)
+    : (['STORAGE_DIRECTORY'] as const);
+  const missingName = requiredNames.find(name => config[name] === '');
+  if (missingName) {
+    throw new Error(
+      `Invalid configuration: ${missingName} is required ${config.S3_BUCKET_URL ? 'with' : 'without'} S3_BUCKET_URL`,
+    );
+  }
+}
+
 /** An empty variable counts as unset. A later source overrides an earlier one. */
 export function parseConfig(...sources: Environment[]): Config {
   const entries = sources
@@ -46,5 +63,6 @@ export function parseConfig(...sources: Environment[]): Config {
   if (!result.success) {
     throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
   }
+  assertStorageConfigured(result.data);
   return result.data;
 }

@@ -1,4 +1,5 @@
 import {createDiskFileStorage} from './adapters/fileStorage/diskFileStorage';
+import {createS3FileStorage} from './adapters/fileStorage/s3FileStorage';
 import {createSmtpMailer} from './adapters/mailer/smtpMailer';
 import {createWhisperTranscriber} from './adapters/transcriber/whisperTranscriber';
 import type {Config} from './config';
@@ -16,7 +17,14 @@ export function createProductionDependencies(config: Config): Dependencies {
       logger,
     ),
     getCurrentTime: () => new Date(),
-    fileStorage: createDiskFileStorage(config.STORAGE_DIRECTORY),
+    fileStorage: config.S3_BUCKET_URL
+      ? createS3FileStorage({
+          bucketUrl: config.S3_BUCKET_URL,
+          region: config.S3_REGION,
+          accessKeyId: config.S3_ACCESS_KEY_ID,
+          secretAccessKey: config.S3_SECRET_ACCESS_KEY,
+        })
+      : createDiskFileStorage(config.STORAGE_DIRECTORY),
     mailer: createSmtpMailer({url: config.SMTP_URL, from: config.MAIL_FROM}),
     transcriber: config.TRANSCRIPTION_URL
       ? createWhisperTranscriber({

@@ -8,6 +8,8 @@ it.each([
   ['HASH_SECRET', 'short'],
   ['TRANSCRIPTION_URL', 'localhost:8080'],
   ['PORT', 'eighty'],
+  ['STORAGE_DIRECTORY', undefined],
+  ['S3_BUCKET_URL', 'https://storage.example.com/bucket-without-keys'],
 ])('names %s when it is %j', (name, value) => {
   expect(() => parseConfig({...DEV_ENVIRONMENT, [name]: value})).toThrow(name);
 });

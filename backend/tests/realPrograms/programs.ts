@@ -2,6 +2,7 @@ import {once} from 'node:events';
 import {readFile} from 'node:fs/promises';
 import {createServer} from 'node:net';
 import path from 'node:path';
+import {setTimeout} from 'node:timers/promises';
 import {execa} from 'execa';
 
 import {withTemporaryDirectory} from '../../src/temporaryDirectory';
@@ -10,6 +11,23 @@ export async function requireProgram(name: string) {
   const {failed} = await execa('which', [name], {reject: false});
   if (failed) {
     throw new Error(`Required program ${name} is not on PATH`);
+  }
+}
+
+/** Polls `isDone`, for which a rejection counts as false. */
+export async function waitUntil(
+  description: string,
+  isDone: () => Promise<unknown>,
+  timeoutMs = 90_000,
+) {
+  const deadline = Date.now() + timeoutMs;
+  while (!(await isDone().catch(() => false))) {
+    if (Date.now() > deadline) {
+      throw new Error(
+        `Exceeded timeoutMs=${timeoutMs} waiting until ${description}`,
+      );
+    }
+    await setTimeout(100);
   }
 }
 
