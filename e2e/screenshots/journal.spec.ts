@@ -17,6 +17,7 @@ test('list, calendar and search', async ({page, api}) => {
   await captureScreen(page, 'journal');
   await swipeFirstCard(page);
   await captureScreen(page, 'journal-swipe');
+  await expect(getButton(page, 'Delete')).toBeVisible();
 
   await openTab(page, 'Calendar');
   await captureScreen(page, 'journal-calendar');

@@ -8,6 +8,8 @@ import AppSnackbar from '@/components/app/AppSnackbar';
 import ThemeProvider from '@/components/app/ThemeProvider';
 import {useRuntime} from '@/hooks/useRuntime';
 
+export {default as ErrorBoundary} from '@/components/app/CrashScreen';
+
 export default function RootLayout(): ReactElement {
   const isSignedIn = useStore(
     useRuntime().sessionStore,

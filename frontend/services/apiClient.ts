@@ -42,6 +42,10 @@ function parseResponse<Body>(
   if (result?.success) {
     return result.data;
   }
+  // A proxy refuses an oversized upload with its own body, and a retry cannot help.
+  if (status === 413) {
+    throw new RequestError('payload_too_large', 'Response has status=413');
+  }
   const error = errorResponseSchema.safeParse(data).data?.error;
   throw error
     ? new RequestError(error.code, error.message, error.details)

@@ -67,7 +67,7 @@ export function createJournalActions(
     closeDraft: id =>
       writer
         .stageUpdate(id, record =>
-          hasModifiedDraft(record) ? record : discardDraft(record, createId()),
+          hasModifiedDraft(record) ? record : discardDraft(record),
         )
         .finally(() => void syncRecord(id)),
     saveDraft: id => commitAndSync(id, saveDraft),

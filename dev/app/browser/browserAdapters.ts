@@ -9,6 +9,8 @@ import {createBrowserRecorder} from './browserRecorder';
 import {browserRecordingFiles} from './browserRecordingFiles';
 import BrowserVideoPlayer from './BrowserVideoPlayer';
 
+import './preview.css';
+
 /** Stand-ins for the capabilities whose Expo modules do not work in a browser. */
 export function createBrowserAdapters(): Partial<Adapters> {
   return {

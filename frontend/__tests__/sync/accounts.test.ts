@@ -10,7 +10,11 @@ import {
 } from '../../../backend/tests/support/factories';
 import {sendRequest} from '../../../backend/tests/support/testServer';
 import {createFakeRecorder} from '../support/fakeRecorder';
-import {CAPTIVE_PORTAL, failFirstRequests} from '../support/faultProxy';
+import {
+  CAPTIVE_PORTAL,
+  createErrorFault,
+  failFirstRequests,
+} from '../support/faultProxy';
 import {createMemoryStorage} from '../support/memoryStorage';
 import {
   BODY,
@@ -108,6 +112,33 @@ it('keeps only unsynced dreams in storage after sign-out', async ({device}) => {
   expect([...device.storage.values.values()]).toEqual([
     expect.stringContaining(OTHER_BODY),
   ]);
+});
+
+it('keeps a failed transcript for a retry after sign-out', async ({
+  otherDevice,
+  user,
+}) => {
+  otherDevice.network.setFaults(
+    failFirstRequests(
+      'POST /transcribe',
+      createErrorFault(503, 'capability_unavailable'),
+    ),
+  );
+  const id = await otherDevice.saveDream({
+    body: OTHER_BODY,
+    speech: 'Spoken words',
+  });
+  await otherDevice.syncUntilIdle();
+  await otherDevice.journal.closeJournal();
+  await otherDevice.journal.clearSyncedData();
+  await otherDevice.restartApp();
+
+  await otherDevice.journal.retryRecord(id);
+  await otherDevice.syncUntilIdle();
+
+  expect(await listServerBodies(user)).toContain(
+    `${OTHER_BODY}\n\nSpoken words`,
+  );
 });
 
 it('pulls the whole journal again after sign-out and sign-in', async ({

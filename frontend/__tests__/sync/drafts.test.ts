@@ -117,6 +117,64 @@ it("keeps a saved recording's transcript when the edit that received it is disca
   expect(await listServerBodies(user)).toEqual([BODY]);
 });
 
+it('syncs a saved voice dream while an unsaved edit of it exists', async ({
+  device,
+  user,
+}) => {
+  device.network.setOffline(true);
+  await startDraft(device, {mood: 4}, await device.saveDream({speech: BODY}));
+  device.network.setOffline(false);
+
+  await device.syncUntilIdle();
+
+  expect(await listServerDreams(user)).toMatchObject([
+    {body: BODY, mood: null},
+  ]);
+});
+
+it('deletes a dream whose draft began before its own create', async ({
+  device,
+  user,
+}) => {
+  device.network.setOffline(true);
+  const id = await startDraft(
+    device,
+    {mood: 4},
+    await device.saveDream({body: BODY}),
+  );
+  device.network.setOffline(false);
+  await device.syncUntilIdle();
+
+  await device.journal.deleteDream(id);
+  await device.syncUntilIdle();
+
+  expect(await listServerDreams(user)).toEqual([]);
+});
+
+it('transcribes only the replacement of a recording that the draft removed', async ({
+  device,
+  user,
+}) => {
+  device.network.setOffline(true);
+  const id = await startDraft(
+    device,
+    {},
+    await device.saveDream({speech: BODY}),
+  );
+  await device.journal.removeDraftRecording(
+    id,
+    listLatestRecordings(device.getRecord(id))[0].id,
+  );
+  await device.recordSpeech(id, OTHER_BODY);
+  device.network.setOffline(false);
+  await device.syncUntilIdle();
+
+  await device.journal.saveDraft(id);
+  await device.syncUntilIdle();
+
+  expect(await listServerBodies(user)).toEqual([OTHER_BODY]);
+});
+
 async function killDuringRecording(device, audio: Buffer) {
   const id = await startDraft(device);
   await device.journal.beginRecording(id, randomUUID(), 'Audio/killed.aac');

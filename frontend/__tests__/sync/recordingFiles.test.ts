@@ -8,7 +8,7 @@ import {
   listStoredKeys,
 } from '../../../backend/tests/support/factories';
 import {queryRows} from '../../../backend/tests/support/testServer';
-import {createErrorFault, failFirstRequests} from '../support/faultProxy';
+import {failFirstRequests} from '../support/faultProxy';
 import {
   BODY,
   it,
@@ -102,14 +102,16 @@ it('keeps the file and reports the reason when the upload is refused', async ({
 }) => {
   device.network.setFaults(
     route =>
-      route === 'POST /media' &&
-      createErrorFault(415, 'unsupported_media_type'),
+      route === 'POST /media' && {
+        status: 413,
+        body: '<html>Request Entity Too Large</html>',
+      },
   );
   const id = await device.saveDream({speech: BODY});
 
   await device.syncUntilIdle();
 
-  expect(device.getRecord(id).rejection.code).toBe('unsupported_media_type');
+  expect(device.getRecord(id).rejection.code).toBe('payload_too_large');
   expect(device.files.documents.size).toBe(1);
 });
 

@@ -7,6 +7,7 @@ import Card from '@/components/common/Card';
 import Field from '@/components/common/Field';
 import Text from '@/components/common/Text';
 import {FONT_FAMILIES, TEXT_VARIANTS} from '@/constants/typography';
+import {useBodyInput} from '@/hooks/editor/useBodyInput';
 import {useTheme} from '@/hooks/useTheme';
 import {formatCount} from '@/utils/formatCount';
 
@@ -38,7 +39,7 @@ export default function BodyField({
 }: Props): ReactElement {
   const {colors} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const [contentHeight, setContentHeight] = useState(0);
+  const handleChangeText = useBodyInput(body, onChange);
   const lengthHint = getLengthHint(body);
   return (
     <Field error={error}>
@@ -56,20 +57,15 @@ export default function BodyField({
           maxFontSizeMultiplier={TEXT_VARIANTS.dream.maxScale}
           value={body}
           style={{
-            minHeight: Math.max(MIN_INPUT_HEIGHT, contentHeight),
+            minHeight: MIN_INPUT_HEIGHT,
             padding: 0,
             color: colors.onSurface,
             fontFamily: FONT_FAMILIES.regular,
             fontSize: TEXT_VARIANTS.dream.size,
             lineHeight: TEXT_VARIANTS.dream.lineHeight,
             textAlignVertical: 'top',
-            outlineStyle: 'solid',
-            outlineWidth: 0,
           }}
-          onChangeText={onChange}
-          onContentSizeChange={event =>
-            setContentHeight(Math.floor(event.nativeEvent.contentSize.height))
-          }
+          onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
         />

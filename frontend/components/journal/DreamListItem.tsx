@@ -20,24 +20,20 @@ type Props = {
 /** A card with swipe actions. Dream Detail offers the same actions as buttons. */
 function DreamListItem({record, searchTerms, onDelete}: Props): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [swipePhase, setSwipePhase] = useState<'closed' | 'opening' | 'open'>(
-    'closed',
-  );
-  const closeActions = (): void => swipeableRef.current?.close();
+  const [isOpen, setIsOpen] = useState(false);
 
   // The list reuses this component for other records.
   useEffect(() => swipeableRef.current?.close(), [record.id]);
 
   function handlePress(): void {
-    if (swipePhase === 'closed') {
+    // While the actions are open, a tap only closes them.
+    if (!isOpen) {
       openRecord(record);
-    } else if (swipePhase === 'open') {
-      closeActions();
     }
   }
 
   function handleAction(performAction: (recordId: string) => void): void {
-    closeActions();
+    swipeableRef.current?.close();
     performAction(record.id);
   }
 
@@ -47,11 +43,10 @@ function DreamListItem({record, searchTerms, onDelete}: Props): ReactElement {
         ref={swipeableRef}
         overshootRight={false}
         containerStyle={{overflow: 'visible'}}
-        onSwipeableOpenStartDrag={() => setSwipePhase('opening')}
-        onSwipeableOpen={() => setSwipePhase('open')}
-        onSwipeableClose={() => setSwipePhase('closed')}
+        onSwipeableOpenStartDrag={() => setIsOpen(true)}
+        onSwipeableClose={() => setIsOpen(false)}
         renderRightActions={() => (
-          <View aria-hidden={swipePhase === 'closed'} className="flex-row">
+          <View aria-hidden={!isOpen} className="flex-row">
             <SwipeAction
               label="Edit"
               icon="create-outline"

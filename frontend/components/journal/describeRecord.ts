@@ -2,7 +2,10 @@ import {collapseWhitespace} from '@moonwake/contracts/text';
 
 import type {ChipProps} from '@/components/common/Chip';
 import {hasModifiedDraft, hasSavedDream} from '@/sync/record/record';
-import {listLatestRecordings} from '@/sync/record/recordings';
+import {
+  hasFailedTranscript,
+  listLatestRecordings,
+} from '@/sync/record/recordings';
 import {getSyncStatus, type SyncStatus} from '@/sync/record/syncStatus';
 import type {DreamFields, DreamRecord} from '@/sync/record/types';
 import {formatDuration} from '@/utils/duration';
@@ -30,15 +33,15 @@ const CHIPS_BY_STATUS: Record<SyncStatus, ChipProps | null> = {
 
 export function listStatusChips(record: DreamRecord): ChipProps[] {
   const draftLabel = hasSavedDream(record) ? 'Unsaved changes' : 'Draft';
-  const hasFailedTranscript = listLatestRecordings(record).some(
-    ({transcriptStatus}) => transcriptStatus === 'failed',
-  );
+
   const chips: (ChipProps | null)[] = [
     hasModifiedDraft(record)
       ? {label: draftLabel, icon: 'create-outline', tone: 'warning'}
       : null,
     CHIPS_BY_STATUS[getSyncStatus(record)],
-    hasFailedTranscript ? createProblemChip('Not transcribed') : null,
+    hasFailedTranscript(listLatestRecordings(record))
+      ? createProblemChip('Not transcribed')
+      : null,
     record.notice === 'conflict_copy'
       ? {label: 'Copy', icon: 'copy-outline', tone: 'warning'}
       : null,

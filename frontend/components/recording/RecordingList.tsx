@@ -8,8 +8,8 @@ import RecordingPlayer from './RecordingPlayer';
 import TranscriptStatusLine from './TranscriptStatusLine';
 
 function getDeletionMessage({transcriptStatus}: Recording): string {
-  return transcriptStatus === 'in_draft' || transcriptStatus === 'appended'
-    ? 'The text stays in your dream.'
+  return transcriptStatus === 'appended'
+    ? 'Only the audio is deleted. What is written in your dream stays.'
     : 'It hasn’t been written out, so what you said will be lost.';
 }
 

@@ -5,7 +5,10 @@ import StatusLine from '@/components/common/StatusLine';
 import TextLink from '@/components/common/TextLink';
 import {useAccount, useIsOffline} from '@/hooks/useAccount';
 import {useSnackbar} from '@/hooks/useSnackbar';
-import {isAwaitingTranscript} from '@/sync/record/recordings';
+import {
+  hasFailedTranscript,
+  isAwaitingTranscript,
+} from '@/sync/record/recordings';
 import type {Recording} from '@/sync/record/types';
 
 type Props = {recordId: string; recordings: Recording[]};
@@ -28,7 +31,7 @@ export default function TranscriptStatusLine({
       <StatusLine message="Transcribing…" />
     );
   }
-  if (recordings.some(({transcriptStatus}) => transcriptStatus === 'failed')) {
+  if (hasFailedTranscript(recordings)) {
     return (
       <View className="flex-row items-center justify-between gap-3">
         <StatusLine

@@ -11,9 +11,17 @@ export function useDraftLifetime(recordId: string): void {
   useEffect(() => {
     journal.openDraft(recordId).catch(ignoreError);
     return () => {
-      const {stopRecording, clearNotice} = recorderStore.getState();
-      void stopRecording().then(clearNotice);
-      journal.closeDraft(recordId).catch(ignoreError);
+      const {phase, stopRecording, clearNotice} = recorderStore.getState();
+      const closeDraft = (): void => {
+        clearNotice();
+        journal.closeDraft(recordId).catch(ignoreError);
+      };
+      if (phase === 'idle') {
+        closeDraft();
+      } else {
+        // Whether the draft is modified depends on how the recording ends.
+        void stopRecording().then(closeDraft);
+      }
     };
   }, [journal, recorderStore, recordId]);
 }

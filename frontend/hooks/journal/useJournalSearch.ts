@@ -1,4 +1,4 @@
-import {useDeferredValue, useEffect, useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 
 import {buildSearchIndex, searchRecords} from '@/store/journalSearch';
 import type {DreamRecord} from '@/sync/record/types';
@@ -8,10 +8,10 @@ export function useJournalSearch(
   records: DreamRecord[],
   query: string,
 ): {terms: string[]; results: DreamRecord[]} {
-  const deferredQuery = useDeferredValue(query);
   useEffect(() => buildSearchIndex(records), [records]);
+  // Not deferred: FlashList corrupts its layout when a render is interrupted.
   return useMemo(() => {
-    const terms = parseSearchTerms(deferredQuery);
+    const terms = parseSearchTerms(query);
     return {terms, results: searchRecords(records, terms)};
-  }, [records, deferredQuery]);
+  }, [records, query]);
 }

@@ -22,15 +22,16 @@ export function isWiderVisibility(
   );
 }
 
-/** A text field keeps the baseline of its first unacknowledged edit. */
+/** An edit that continues from pending text keeps that text's baseline. */
 function mergeBaselines(
   {baseline, fields}: PendingChanges,
   editBaseline: Baseline,
 ): Baseline {
   return {
     revision: baseline.revision,
-    title: 'title' in fields ? baseline.title : editBaseline.title,
-    body: 'body' in fields ? baseline.body : editBaseline.body,
+    title:
+      fields.title === editBaseline.title ? baseline.title : editBaseline.title,
+    body: fields.body === editBaseline.body ? baseline.body : editBaseline.body,
     visibility: isWiderVisibility(editBaseline.visibility, baseline.visibility)
       ? baseline.visibility
       : editBaseline.visibility,

@@ -68,11 +68,6 @@ export function createConflictCopy(
     localRecordings: listSavedRecordings(record).map(recording => ({
       ...recording,
       stage: 'saved',
-      // The draft stays with the original, so the copy needs the transcript too.
-      transcriptStatus:
-        recording.transcriptStatus === 'in_draft'
-          ? 'pending'
-          : recording.transcriptStatus,
     })),
     notice: 'conflict_copy',
   };

@@ -1,7 +1,14 @@
 import {applyEdit} from './changes';
 import {discardDraft} from './drafts';
-import {createEmptyRecord} from './record';
-import type {DreamRecord} from './types';
+import {createEmptyRecord, getCurrentBaseline} from './record';
+import type {Baseline, DreamRecord} from './types';
+
+/** Journal shows the draft, which hides any text pulled since it began. */
+function getShownBaseline(record: DreamRecord): Baseline {
+  const baseline = getCurrentBaseline(record);
+  const {title, body} = record.draft?.baseline ?? baseline;
+  return {...baseline, title, body};
+}
 
 export function requestDeletion(
   record: DreamRecord,
@@ -11,11 +18,10 @@ export function requestDeletion(
     (record.snapshot !== null || record.operation !== null) &&
     !record.isDeletedOnServer;
   return mayExistOnServer
-    ? applyEdit(discardDraft(record, conflictCopyId), {
+    ? applyEdit(discardDraft(record), {
         conflictCopyId,
         isDeletion: true,
-        // Journal shows the draft, which hides any text pulled since it began.
-        baseline: record.draft?.baseline,
+        baseline: getShownBaseline(record),
       })
     : completeDeletion(record);
 }

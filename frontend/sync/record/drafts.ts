@@ -8,6 +8,7 @@ import {getLastNightDate} from '@/utils/dates';
 import {applyEdit, clearEmptyChanges} from './changes';
 import {getChangedFields, getCurrentBaseline, getSavedFields} from './record';
 import {
+  isRemovedInDraft,
   isSavedRecording,
   listSavedRecordings,
   removeRecording,
@@ -78,14 +79,9 @@ function normalizeFields(fields: DreamFields): DreamFields {
 }
 
 function markRecordingSaved(recording: Recording): Recording {
-  return {
-    ...recording,
-    stage: recording.stage === 'draft' ? 'saved' : recording.stage,
-    transcriptStatus:
-      recording.transcriptStatus === 'in_draft'
-        ? 'appended'
-        : recording.transcriptStatus,
-  };
+  return recording.stage === 'draft'
+    ? {...recording, stage: 'saved'}
+    : recording;
 }
 
 /** Converts the draft to pending changes. */
@@ -97,8 +93,8 @@ export function saveDraft(
   if (!draft) {
     return record;
   }
-  const isRemoved = ({id}: Recording): boolean =>
-    draft.removedRecordingIds.includes(id);
+  const isRemoved = (recording: Recording): boolean =>
+    isRemovedInDraft(record, recording);
   const fields = normalizeFields(draft.fields);
   const savedRecord = applyEdit(record, {
     conflictCopyId,
@@ -119,28 +115,12 @@ export function saveDraft(
   });
 }
 
-/** A saved recording's transcript that went into the draft is appended again. */
-export function discardDraft(
-  record: DreamRecord,
-  conflictCopyId: string,
-): DreamRecord {
-  const {draft} = record;
-  if (!draft) {
-    return record;
-  }
-  const savedRecordings = record.localRecordings.filter(isSavedRecording);
-  const isInDraft = ({transcriptStatus}: Recording): boolean =>
-    transcriptStatus === 'in_draft';
-  const restoredRecord: DreamRecord = {
-    ...record,
-    draft: null,
-    localRecordings: savedRecordings.map(recording =>
-      isInDraft(recording)
-        ? {...recording, transcriptStatus: 'pending'}
-        : recording,
-    ),
-  };
-  return savedRecordings.some(isInDraft)
-    ? applyEdit(restoredRecord, {conflictCopyId, baseline: draft.baseline})
-    : restoredRecord;
+export function discardDraft(record: DreamRecord): DreamRecord {
+  return record.draft
+    ? {
+        ...record,
+        draft: null,
+        localRecordings: record.localRecordings.filter(isSavedRecording),
+      }
+    : record;
 }

@@ -8,7 +8,11 @@ import {countCharacters} from '@moonwake/contracts/text';
 import {clearEmptyChanges} from './changes';
 import {hasConflict, needsConflictCopy} from './conflicts';
 import {getSavedFields} from './record';
-import {isAwaitingTranscript, listSavedRecordings} from './recordings';
+import {
+  isAwaitingTranscript,
+  isRemovedInDraft,
+  listSavedRecordings,
+} from './recordings';
 import type {DreamRecord, Operation, Recording} from './types';
 
 export type ContentProblem =
@@ -36,8 +40,8 @@ export function findContentProblem(record: DreamRecord): ContentProblem | null {
 }
 
 /** Recordings are processed one at a time, which keeps transcripts in order. */
-function getRecordingStep({localRecordings}: DreamRecord): SyncStep | null {
-  const recording = localRecordings.find(
+function getRecordingStep(recordings: Recording[]): SyncStep | null {
+  const recording = recordings.find(
     candidate =>
       isAwaitingTranscript(candidate) ||
       (candidate.stage === 'saved' && !candidate.audioKey),
@@ -77,13 +81,18 @@ export function getNextStep(record: DreamRecord): SyncStep | null {
   }
   if (rejection) {
     // The user may be dictating the correction.
-    return getRecordingStep({
-      ...record,
-      localRecordings: localRecordings.filter(({stage}) => stage === 'draft'),
-    });
+    return getRecordingStep(
+      localRecordings.filter(({stage}) => stage === 'draft'),
+    );
   }
   if (changes?.isDeletion) {
     return getChangesStep(record);
   }
-  return getRecordingStep(record) ?? getChangesStep(record);
+  if (getRecordingStep(localRecordings)) {
+    // A recording that the draft removes waits until the draft is saved or discarded.
+    return getRecordingStep(
+      localRecordings.filter(recording => !isRemovedInDraft(record, recording)),
+    );
+  }
+  return getChangesStep(record);
 }

@@ -16,6 +16,17 @@ export function isSavedRecording({stage}: Recording): boolean {
   return stage === 'saved' || stage === 'synced';
 }
 
+export function isRemovedInDraft(
+  {draft}: DreamRecord,
+  {id}: Recording,
+): boolean {
+  return draft?.removedRecordingIds.includes(id) ?? false;
+}
+
+export function hasFailedTranscript(recordings: Recording[]): boolean {
+  return recordings.some(({transcriptStatus}) => transcriptStatus === 'failed');
+}
+
 function createRemoteRecording({
   audioKey,
   durationMs,
@@ -55,7 +66,7 @@ export function listSavedRecordings({
 export function listLatestRecordings(record: DreamRecord): Recording[] {
   return [
     ...listSavedRecordings(record).filter(
-      ({id}) => !record.draft?.removedRecordingIds.includes(id),
+      recording => !isRemovedInDraft(record, recording),
     ),
     ...record.localRecordings.filter(({stage}) => stage === 'draft'),
   ];

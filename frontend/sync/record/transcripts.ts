@@ -1,15 +1,39 @@
+import {appendParagraph} from '@/utils/appendParagraph';
+
 import {applyEdit} from './changes';
-import {editDraft} from './drafts';
 import {getSavedFields} from './record';
 import {
   isAwaitingTranscript,
+  isRemovedInDraft,
   isSavedRecording,
   updateRecording,
 } from './recordings';
 import type {DreamRecord} from './types';
 
-function appendParagraph(body: string, paragraph: string): string {
-  return body.trim() === '' ? paragraph : `${body.trimEnd()}\n\n${paragraph}`;
+function appendToBody<Fields extends {body: string}>(
+  fields: Fields,
+  text: string,
+): Fields {
+  return {...fields, body: appendParagraph(fields.body, text)};
+}
+
+/** The draft receives the text as if it had been there when editing began. */
+function appendToSavedDream(
+  record: DreamRecord,
+  text: string,
+  conflictCopyId: string,
+): DreamRecord {
+  const {draft} = record;
+  const body = appendParagraph(getSavedFields(record).body, text);
+  return {
+    ...applyEdit(record, {conflictCopyId, fields: {body}}),
+    draft: draft && {
+      ...draft,
+      baseline: appendToBody(draft.baseline, text),
+      initialFields: appendToBody(draft.initialFields, text),
+      fields: appendToBody(draft.fields, text),
+    },
+  };
 }
 
 /** Appends `text` and marks the recording in one update, so it happens once. */
@@ -20,7 +44,11 @@ export function appendTranscript(
   conflictCopyId: string,
 ): DreamRecord {
   const recording = record.localRecordings.find(({id}) => id === recordingId);
-  if (!recording || !isAwaitingTranscript(recording)) {
+  if (
+    !recording ||
+    !isAwaitingTranscript(recording) ||
+    isRemovedInDraft(record, recording)
+  ) {
     return record;
   }
   if (text === '') {
@@ -28,18 +56,16 @@ export function appendTranscript(
       transcriptStatus: 'no_speech',
     });
   }
-  if (record.draft) {
-    const body = appendParagraph(record.draft.fields.body, text);
-    return updateRecording(editDraft(record, {body}), recordingId, {
-      transcriptStatus: 'in_draft',
-    });
-  }
-  const body = appendParagraph(getSavedFields(record).body, text);
-  return updateRecording(
-    applyEdit(record, {conflictCopyId, fields: {body}}),
-    recordingId,
-    {transcriptStatus: 'appended'},
-  );
+  const {draft} = record;
+  const appendedRecord = isSavedRecording(recording)
+    ? appendToSavedDream(record, text, conflictCopyId)
+    : {
+        ...record,
+        draft: draft && {...draft, fields: appendToBody(draft.fields, text)},
+      };
+  return updateRecording(appendedRecord, recordingId, {
+    transcriptStatus: 'appended',
+  });
 }
 
 /** Queues every failed transcript, and any rejected changes, again. */

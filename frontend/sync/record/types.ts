@@ -42,7 +42,7 @@ export type Operation =
   | {type: 'delete'; baseRevision: number};
 
 export type TranscriptStatus =
-  'pending' | 'requested' | 'in_draft' | 'appended' | 'no_speech' | 'failed';
+  'pending' | 'requested' | 'appended' | 'no_speech' | 'failed';
 
 export type Recording = {
   id: string;

@@ -1,4 +1,5 @@
 import {createEmptyRecord, hasUnsyncedData} from '../record/record';
+import {hasFailedTranscript, listSavedRecordings} from '../record/recordings';
 import type {SyncContext} from '../syncContext';
 import {cleanUpRecordingFiles} from './recordingCleanup';
 
@@ -11,9 +12,12 @@ export async function clearSyncedData({
   // A cursor that outlived its snapshots would hide them from the next pull.
   await storage.removeCursor();
 
-  const syncedRecords = index
-    .getAllRecords()
-    .filter(record => !hasUnsyncedData(record));
+  const syncedRecords = index.getAllRecords().filter(
+    record =>
+      !hasUnsyncedData(record) &&
+      // Only this device can retry the transcript.
+      !hasFailedTranscript(listSavedRecordings(record)),
+  );
   const emptyRecords = syncedRecords.map(({id}) => createEmptyRecord(id));
   await storage.writeRecords(emptyRecords);
   index.setRecords(emptyRecords);

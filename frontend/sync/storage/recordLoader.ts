@@ -24,7 +24,7 @@ export type RecordLoader = {
 
 /** Finishes what was in progress when the previous process was killed. */
 async function recoverRecord(
-  {recordingFiles, createId}: SyncContext,
+  {recordingFiles}: SyncContext,
   storedRecord: DreamRecord,
 ): Promise<DreamRecord> {
   let record = storedRecord;
@@ -43,7 +43,7 @@ async function recoverRecord(
       record = removeRecording(record, id);
     }
   }
-  return hasModifiedDraft(record) ? record : discardDraft(record, createId());
+  return hasModifiedDraft(record) ? record : discardDraft(record);
 }
 
 export function createRecordLoader(context: SyncContext): RecordLoader {

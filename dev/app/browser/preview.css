@@ -1,0 +1,5 @@
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+  outline: none;
+}
