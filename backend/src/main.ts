@@ -11,3 +11,4 @@ await app.listen({host: config.HOST, port: config.PORT});
 await waitForShutdownSignal();
 await app.close();
 await dependencies.database.$client.end();
+dependencies.logger.info('API stopped');

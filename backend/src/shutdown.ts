@@ -1,5 +1,7 @@
-import {once} from 'node:events';
-
-export async function waitForShutdownSignal(): Promise<void> {
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+/** The listeners stay, because npm forwards a signal that the process group also got. */
+export function waitForShutdownSignal(): Promise<void> {
+  return new Promise(resolve => {
+    process.on('SIGINT', () => resolve());
+    process.on('SIGTERM', () => resolve());
+  });
 }

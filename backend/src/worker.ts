@@ -10,3 +10,4 @@ dependencies.logger.info('Worker started');
 await waitForShutdownSignal();
 await worker.stop();
 await dependencies.database.$client.end();
+dependencies.logger.info('Worker stopped');
