@@ -1,9 +1,7 @@
 import type {Dependencies} from '../dependencies';
-import {
-  createPrivacyPolicy,
-  createTerms,
-} from '../services/legal/legalDocuments';
+import {createPrivacyPolicy} from '../services/legal/privacyPolicy';
 import {renderLegalPage} from '../services/legal/renderLegalPage';
+import {createTerms} from '../services/legal/terms';
 import {PUBLIC_ROUTE} from './authentication';
 import type {App} from './types';
 

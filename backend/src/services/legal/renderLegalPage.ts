@@ -1,6 +1,9 @@
 import escapeHtml from 'escape-html';
 
-import type {LegalDocument} from './legalDocuments';
+export type LegalDocument = {
+  title: string;
+  sections: {heading: string; text: string}[];
+};
 
 export function renderLegalPage({title, sections}: LegalDocument): string {
   const sectionsHtml = sections
