@@ -29,6 +29,17 @@ export function serializeUser(user: UserRow, now: Date): User {
   };
 }
 
+export async function getUser(
+  {database}: Dependencies,
+  userId: string,
+): Promise<UserRow> {
+  return database
+    .select()
+    .from(users)
+    .where(eq(users.id, userId))
+    .then(getOnlyRow);
+}
+
 export async function findOrCreateUser(
   {database}: Dependencies,
   email: string,
