@@ -1,7 +1,7 @@
 import {hash, randomBytes} from 'node:crypto';
 import type {Session} from '@moonwake/contracts/auth';
 import {subDays} from 'date-fns/subDays';
-import {eq, lt, sql} from 'drizzle-orm';
+import {and, eq, isNull, lt, sql} from 'drizzle-orm';
 
 import {ApiError} from '../../apiError';
 import {definePreparedQuery} from '../../db/queries';
@@ -17,7 +17,12 @@ const getSessionQuery = definePreparedQuery(database =>
     .select({user: users, lastUsedAt: sessions.lastUsedAt})
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        isNull(users.deletedAt),
+      ),
+    )
     .prepare('select_session'),
 );
 
