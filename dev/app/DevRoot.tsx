@@ -10,9 +10,9 @@ import {TEST_LOGINS} from '../server/testLogins';
 import {createDevSession} from './createDevSession';
 import DevPanel, {type DevSection} from './DevPanel';
 
-type Props = {adapters: Adapters};
+type Props = {adapters: Adapters; fakeSections: DevSection[]};
 
-export default function DevRoot({adapters}: Props): ReactElement {
+export default function DevRoot({adapters, fakeSections}: Props): ReactElement {
   async function signInAs(email: string): Promise<void> {
     await writeStoredSession(
       adapters.secureStorage,
@@ -29,6 +29,7 @@ export default function DevRoot({adapters}: Props): ReactElement {
         performAction: () => signInAs(email),
       })),
     },
+    ...fakeSections,
   ];
 
   return (

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import LegalLinks from '@/components/auth/LegalLinks';
+import PasskeyErrorNotice from '@/components/auth/PasskeyErrorNotice';
 import Wordmark from '@/components/auth/Wordmark';
 import Button from '@/components/common/Button';
 import Notice from '@/components/common/Notice';
@@ -11,9 +12,11 @@ import ScrollPage from '@/components/common/ScrollPage';
 import Text from '@/components/common/Text';
 import TextField from '@/components/common/TextField';
 import {useEmailForm} from '@/hooks/auth/useEmailForm';
+import {usePasskeySignIn} from '@/hooks/auth/usePasskeySignIn';
 
 export default function SignInRoute(): ReactElement {
   const form = useEmailForm();
+  const passkeySignIn = usePasskeySignIn();
   return (
     <Screen>
       <ScrollPage hasButtonBelowField>
@@ -30,6 +33,12 @@ export default function SignInRoute(): ReactElement {
         <RequestErrorNotice
           error={form.requestError}
           onRetry={form.submitEmail}
+        />
+        <PasskeyErrorNotice
+          error={passkeySignIn.error}
+          title="No passkey worked"
+          message="Sign in with a code, then add a passkey in Profile."
+          onRetry={() => passkeySignIn.mutate()}
         />
         <TextField
           label="E-mail"
@@ -48,6 +57,13 @@ export default function SignInRoute(): ReactElement {
           label="Send me a code"
           isBusy={form.isSubmitting}
           onPress={form.submitEmail}
+        />
+        <Button
+          label="Sign in with a passkey"
+          variant="outline"
+          icon="finger-print"
+          isBusy={passkeySignIn.isPending}
+          onPress={() => passkeySignIn.mutate()}
         />
         <View className="-mb-3 pt-1">
           <Text

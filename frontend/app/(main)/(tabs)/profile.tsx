@@ -2,28 +2,33 @@ import {router} from 'expo-router';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import LegalLinks from '@/components/auth/LegalLinks';
 import ListRow from '@/components/common/ListRow';
 import Screen from '@/components/common/Screen';
 import ScrollPage from '@/components/common/ScrollPage';
+import NotificationsRow from '@/components/profile/NotificationsRow';
+import PlanCard from '@/components/profile/PlanCard';
 import ProfileHeader from '@/components/profile/ProfileHeader';
 import SignOutRow from '@/components/profile/SignOutRow';
 import {APPEARANCE_OPTIONS} from '@/constants/appearance';
-import {useLegalPages} from '@/hooks/useLegalPages';
+import {usePasskeyList} from '@/hooks/profile/usePasskeys';
 import {usePreferences} from '@/hooks/usePreferences';
 import {formatDreamLanguage} from '@/utils/dreamLanguage';
 
 export default function ProfileRoute(): ReactElement {
   const {appearance, dreamLanguage} = usePreferences();
-  const {openTerms, openPrivacyPolicy} = useLegalPages();
+  const {data: passkeys} = usePasskeyList();
   return (
     <Screen>
       <ScrollPage>
         <ProfileHeader />
+        <PlanCard />
         <View>
           <ListRow
             label="Name and country"
             onPress={() => router.navigate('/settings/name')}
           />
+          <NotificationsRow />
           <ListRow
             label="Appearance"
             value={
@@ -36,10 +41,18 @@ export default function ProfileRoute(): ReactElement {
             value={formatDreamLanguage(dreamLanguage)}
             onPress={() => router.navigate('/settings/language')}
           />
-          <ListRow label="Terms" onPress={openTerms} />
-          <ListRow label="Privacy Policy" onPress={openPrivacyPolicy} />
+          <ListRow
+            label="Passkeys"
+            value={passkeys && String(passkeys.length || 'None')}
+            onPress={() => router.navigate('/settings/passkeys')}
+          />
+          <ListRow
+            label="Your data"
+            onPress={() => router.navigate('/settings/data')}
+          />
           <SignOutRow />
         </View>
+        <LegalLinks />
       </ScrollPage>
     </Screen>
   );
