@@ -1,5 +1,7 @@
 // Build settings come from the environment. See docs/configuration.md.
 const bundleId = process.env.MOONWAKE_BUNDLE_ID ?? 'com.example.moonwake';
+const buildNumber = process.env.MOONWAKE_BUILD_NUMBER ?? '1';
+const passkeyDomain = process.env.MOONWAKE_PASSKEY_DOMAIN;
 const NIGHT_COLOR = '#0F111A';
 const MICROPHONE_PERMISSION =
   'Moonwake uses the microphone to record your dream and write it out for you.';
@@ -15,10 +17,16 @@ module.exports = {
   icon: require.resolve('./assets/icon.png'),
   ios: {
     bundleIdentifier: bundleId,
+    buildNumber,
+    associatedDomains: passkeyDomain
+      ? [`webcredentials:${passkeyDomain}`]
+      : undefined,
     config: {usesNonExemptEncryption: false},
   },
   android: {
     package: bundleId,
+    versionCode: Number(buildNumber),
+    googleServicesFile: process.env.MOONWAKE_GOOGLE_SERVICES_FILE,
     // The journal is private, and the server restores it on a new phone.
     allowBackup: false,
     adaptiveIcon: {
@@ -32,6 +40,7 @@ module.exports = {
     'expo-font',
     'expo-localization',
     'expo-image',
+    ['expo-notifications', {icon: require.resolve('./assets/mark.png')}],
     ['expo-secure-store', {faceIDPermission: false}],
     [
       'expo-splash-screen',

@@ -13,15 +13,19 @@ import {
 import type {Dependencies} from './dependencies';
 import {registerAuthentication} from './routes/authentication';
 import {registerAuthRoutes} from './routes/authRoutes';
+import {registerBillingRoutes} from './routes/billingRoutes';
 import {registerDreamRoutes} from './routes/dreamRoutes';
 import {handleError, handleUnknownRoute} from './routes/errorHandler';
 import {registerFileRoutes} from './routes/fileRoutes';
 import {registerHealthRoutes} from './routes/healthRoutes';
 import {registerLegalRoutes} from './routes/legalRoutes';
 import {registerMeRoutes} from './routes/meRoutes';
+import {registerPasskeyRoutes} from './routes/passkeyRoutes';
+import {registerPushRoutes} from './routes/pushRoutes';
 import {registerTranscriptionRoutes} from './routes/transcriptionRoutes';
 import type {App} from './routes/types';
 import {registerUploadRoutes} from './routes/uploadRoutes';
+import {registerWellKnownRoutes} from './routes/wellKnownRoutes';
 
 /** Long enough to receive the largest upload over a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 600_000;
@@ -30,7 +34,11 @@ function registerRoutes(app: App, dependencies: Dependencies): void {
   registerHealthRoutes(app, dependencies);
   registerLegalRoutes(app, dependencies);
   registerAuthRoutes(app, dependencies);
+  registerPasskeyRoutes(app, dependencies);
+  registerWellKnownRoutes(app, dependencies);
   registerMeRoutes(app, dependencies);
+  registerBillingRoutes(app, dependencies);
+  registerPushRoutes(app, dependencies);
   registerUploadRoutes(app, dependencies);
   registerFileRoutes(app, dependencies);
   registerTranscriptionRoutes(app, dependencies);

@@ -1,5 +1,7 @@
 import {z} from 'zod';
 
+import {PLATFORM_VARIABLES} from './platformConfig';
+
 const positiveIntegerSchema = z.coerce.number().int().positive();
 const httpUrlSchema = z.url({protocol: /^https?$/});
 
@@ -37,6 +39,8 @@ const configSchema = z.object({
   RATE_LIMIT_SIGN_INS_PER_IP: positiveIntegerSchema.default(60),
   RATE_LIMIT_UPLOADS_PER_USER: positiveIntegerSchema.default(60),
   RATE_LIMIT_TRANSCRIPTIONS_PER_USER: positiveIntegerSchema.default(60),
+  RATE_LIMIT_RECEIPTS_PER_USER: positiveIntegerSchema.default(240),
+  ...PLATFORM_VARIABLES,
 });
 
 export type Config = z.infer<typeof configSchema>;

@@ -2,6 +2,9 @@ import type {Logger} from 'pino';
 
 import type {FileStorage} from './adapters/fileStorage/types';
 import type {Mailer} from './adapters/mailer/types';
+import type {PushSenders} from './adapters/pushSender/types';
+import type {ReceiptVerifiers} from './adapters/receiptVerifier/types';
+import type {RelyingParty} from './adapters/relyingParty/types';
 import type {Transcriber} from './adapters/transcriber/types';
 import type {Config} from './config';
 import type {Database} from './db/database';
@@ -14,5 +17,8 @@ export type Dependencies = {
   getCurrentTime: () => Date;
   fileStorage: FileStorage;
   mailer: Mailer;
+  pushSenders: PushSenders;
+  receiptVerifiers: ReceiptVerifiers;
+  relyingParty: RelyingParty | null;
   transcriber: Transcriber | null;
 };

@@ -6,6 +6,7 @@ import type {Config} from './config';
 import {createDatabase} from './db/database';
 import type {Dependencies} from './dependencies';
 import {createLogger} from './logger';
+import {createPlatformAdapters} from './platformAdapters';
 
 export function createProductionDependencies(config: Config): Dependencies {
   const logger = createLogger(config.LOG_LEVEL);
@@ -25,6 +26,7 @@ export function createProductionDependencies(config: Config): Dependencies {
           secretAccessKey: config.S3_SECRET_ACCESS_KEY,
         })
       : createDiskFileStorage(config.STORAGE_DIRECTORY),
+    ...createPlatformAdapters(config),
     mailer: createSmtpMailer({url: config.SMTP_URL, from: config.MAIL_FROM}),
     transcriber: config.TRANSCRIPTION_URL
       ? createWhisperTranscriber({

@@ -3,6 +3,8 @@ import {z} from 'zod';
 export const HTTP_STATUS_BY_ERROR_CODE = {
   validation_failed: 400,
   code_invalid: 400,
+  passkey_invalid: 400,
+  receipt_invalid: 400,
   unauthenticated: 401,
   quota_exceeded: 402,
   tier_required: 402,
@@ -11,6 +13,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   revision_conflict: 409,
   face_photo_required: 409,
   insufficient_dream_count: 409,
+  purchase_in_use: 409,
   dream_deleted: 410,
   payload_too_large: 413,
   unsupported_media_type: 415,

@@ -3,6 +3,8 @@ import type {Dependencies} from '@moonwake/backend/dependencies';
 import {createProductionDependencies} from '@moonwake/backend/productionDependencies';
 
 import type {Fakes} from './fakes/createFakes';
+import {fakeReceiptVerifiers} from './fakes/fakeReceiptVerifiers';
+import {previewRelyingParty} from './previewRelyingParty';
 
 /** An AI capability uses its production adapter if its URL is configured. */
 export function createDevDependencies(
@@ -13,6 +15,9 @@ export function createDevDependencies(
   return {
     ...production,
     mailer: fakes.mail,
+    pushSenders: {ios: fakes.push, android: fakes.push},
+    receiptVerifiers: fakeReceiptVerifiers,
+    relyingParty: production.relyingParty ?? previewRelyingParty,
     transcriber: production.transcriber ?? fakes.transcription,
   };
 }

@@ -78,7 +78,13 @@ export function registerDevRoutes(
 
   app.post(
     '/dev/jobs/:name',
-    {schema: {params: z.object({name: z.enum(['purge-deleted-data'])})}},
+    {
+      schema: {
+        params: z.object({
+          name: z.enum(['purge-deleted-data', 'refresh-subscriptions']),
+        }),
+      },
+    },
     async ({ip, params}, reply) => {
       assertLoopbackClient(ip);
       await runJob(dependencies, params.name, {});

@@ -5,11 +5,14 @@ import {openSettings} from 'expo-linking';
 import {addNetworkStateListener} from 'expo-network';
 
 import {expoAudioPlayback} from './audioPlayback/expoAudioPlayback';
+import {createDeviceBilling} from './billing/deviceBilling';
 import NativeDatePicker from './datePicker/NativeDatePicker';
 import {
   deleteSharedFiles,
   expoFileSharing,
 } from './fileSharing/expoFileSharing';
+import {nativePasskeys} from './passkeys/nativePasskeys';
+import {expoPush} from './push/expoPush';
 import {createExpoRecorder} from './recorder/expoRecorder';
 import {expoRecordingFiles} from './recordingFiles/expoRecordingFiles';
 import {expoSecureStorage} from './storage/expoSecureStorage';
@@ -25,6 +28,9 @@ export function createDeviceAdapters(apiBaseUrl: string): Adapters {
     recordingFiles: expoRecordingFiles,
     audioPlayback: expoAudioPlayback,
     fileSharing: expoFileSharing,
+    passkeys: nativePasskeys,
+    push: expoPush,
+    createBilling: createDeviceBilling,
     DatePicker: NativeDatePicker,
     VideoPlayer: ExpoVideoPlayer,
     async clearFileCaches() {

@@ -1,8 +1,11 @@
 import type {ComponentType} from 'react';
 
 import type {AudioPlayback} from './audioPlayback/types';
+import type {Billing, BillingAccount} from './billing/types';
 import type {DatePickerProps} from './datePicker/types';
 import type {FileSharing} from './fileSharing/types';
+import type {Passkeys} from './passkeys/types';
+import type {Push} from './push/types';
 import type {Recorder} from './recorder/types';
 import type {RecordingFiles} from './recordingFiles/types';
 import type {KeyValueStorage, SecureStorage} from './storage/types';
@@ -17,6 +20,9 @@ export type Adapters = {
   recordingFiles: RecordingFiles;
   audioPlayback: AudioPlayback;
   fileSharing: FileSharing;
+  passkeys: Passkeys;
+  push: Push;
+  createBilling: (account: BillingAccount) => Billing;
   DatePicker: ComponentType<DatePickerProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   /** Removes downloaded images and shared copies, which belong to one account. */

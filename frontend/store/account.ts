@@ -3,8 +3,10 @@ import type {User} from '@moonwake/contracts/user';
 import type {QueryClient} from '@tanstack/react-query';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
+import type {Billing} from '@/adapters/billing/types';
 import type {Adapters} from '@/adapters/types';
 import {createApiClient, type ApiClient} from '@/services/apiClient';
+import {fetchEntitlement, verifyReceipt} from '@/services/billingApi';
 import {revokeSession} from '@/services/sessionApi';
 import {fetchUser} from '@/services/userApi';
 import {createJournal, type Journal} from '@/sync/journal';
@@ -22,6 +24,7 @@ export type Account = {
   client: ApiClient;
   queryClient: QueryClient;
   journal: Journal;
+  billing: Billing;
   userStore: StoreApi<User>;
   connectionStore: StoreApi<{isReachable: boolean}>;
   recorderStore: RecorderStore;
@@ -104,6 +107,11 @@ export function createAccount({
     client,
     queryClient,
     journal,
+    billing: adapters.createBilling({
+      id: session.user.id,
+      verifyReceipt: request => verifyReceipt(client, request).then(setUser),
+      fetchEntitlement: () => fetchEntitlement(client),
+    }),
     userStore,
     connectionStore,
     recorderStore,

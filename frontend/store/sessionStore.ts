@@ -2,9 +2,11 @@ import type {Session} from '@moonwake/contracts/auth';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
 import type {Adapters} from '@/adapters/types';
+import {requestAccountDeletion} from '@/services/accountApi';
 import {ignoreError} from '@/utils/ignoreError';
 
 import {createAccount, type Account} from './account';
+import {eraseAccountData} from './eraseAccountData';
 import {
   readStoredSession,
   removeStoredSession,
@@ -19,6 +21,8 @@ type SessionState = {
   restoreSession: () => Promise<void>;
   signIn: (session: Session) => Promise<void>;
   signOut: () => Promise<void>;
+  /** Deletes the account on the server, then all of its data on this device. */
+  deleteAccount: () => Promise<void>;
 };
 
 export type SessionStore = StoreApi<SessionState>;
@@ -53,6 +57,8 @@ export function createSessionStore(
     }
     isEndingSession = true;
     await account.closeAccount();
+    // Stops notifications even if the server cannot be told of the sign-out.
+    adapters.push.setEnabled(false).catch(ignoreError);
     await removeStoredSession(secureStorage).catch(ignoreError);
     await account.journal.clearSyncedData().catch(ignoreError);
     await adapters.clearFileCaches().catch(ignoreError);
@@ -80,6 +86,22 @@ export function createSessionStore(
       // Not awaited, so that signing out works offline.
       get().account?.revokeToken().catch(ignoreError);
       return endSession({hasSessionExpired: false});
+    },
+
+    async deleteAccount() {
+      const {account} = get();
+      if (!account) {
+        return;
+      }
+      // A concurrent request can get a 401 first, which must not abort this one.
+      isEndingSession = true;
+      try {
+        await requestAccountDeletion(account.client);
+      } finally {
+        isEndingSession = false;
+      }
+      await endSession({hasSessionExpired: false});
+      await eraseAccountData(adapters, account);
     },
   }));
   return store;

@@ -1,3 +1,4 @@
+import type {PushEvent} from '@moonwake/contracts/push';
 import {sql} from 'drizzle-orm';
 
 import type {QueryExecutor} from './database';
@@ -6,6 +7,8 @@ import type {QueryExecutor} from './database';
 export type JobPayloads = {
   'transcribe-audio': {audioKey: string};
   'purge-deleted-data': object;
+  'refresh-subscriptions': object;
+  'send-push': {userId: string; pushTokenId: string; event: PushEvent};
 };
 
 export type JobName = keyof JobPayloads;

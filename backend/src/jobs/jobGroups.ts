@@ -1,7 +1,9 @@
 import type {Config} from '../config';
 import type {JobName, JobPayloads} from '../db/jobQueue';
 import type {Dependencies} from '../dependencies';
+import {refreshSubscriptions} from '../services/billing/refreshSubscriptions';
 import {purgeDeletedData} from '../services/maintenance/purgeDeletedData';
+import {deliverPush} from '../services/push/pushDelivery';
 import {runTranscription} from '../services/transcriptions/runTranscription';
 
 type JobHandlers = {
@@ -17,6 +19,8 @@ type JobGroup = {jobNames: JobName[]; concurrency: number; crontab?: string[]};
 export const JOB_HANDLERS: JobHandlers = {
   'transcribe-audio': runTranscription,
   'purge-deleted-data': purgeDeletedData,
+  'refresh-subscriptions': refreshSubscriptions,
+  'send-push': deliverPush,
 };
 
 /** Each group has its own concurrency, so no group can delay another. */
@@ -30,6 +34,13 @@ export function getJobGroups(config: Config): JobGroup[] {
       jobNames: ['purge-deleted-data'],
       concurrency: 1,
       crontab: ['30 * * * * purge-deleted-data ?jobKey=purge-deleted-data'],
+    },
+    {
+      jobNames: ['send-push', 'refresh-subscriptions'],
+      concurrency: 4,
+      crontab: [
+        '15 * * * * refresh-subscriptions ?jobKey=refresh-subscriptions',
+      ],
     },
   ];
 }

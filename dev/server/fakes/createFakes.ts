@@ -3,11 +3,13 @@ import {
   type CodeListener,
   type FakeMailer,
 } from './fakeMailer';
+import {createFakePushSender, type FakePushSender} from './fakePushSender';
 import {createFakeTranscriber, type FakeTranscriber} from './fakeTranscriber';
 
 /** The keys are the names that `PUT /dev/fakes/:name` accepts. */
 export type Fakes = {
   mail: FakeMailer;
+  push: FakePushSender;
   transcription: FakeTranscriber;
 };
 
@@ -17,6 +19,7 @@ export function createFakes(options: {
 }): Fakes {
   return {
     mail: createFakeMailer(options.onCodeSent),
+    push: createFakePushSender(),
     transcription: createFakeTranscriber(options.delayMs),
   };
 }

@@ -14,6 +14,8 @@ import {AppState, View} from 'react-native';
 import RuntimeProvider from '@/components/app/RuntimeProvider';
 import {writeStoredSession} from '@/store/storedSession';
 
+import {createFakePush} from '../../../dev/app/fakes/fakePush';
+import {createFakeStore} from '../../../dev/app/fakes/fakeStore';
 import {createTestApi} from '../../../e2e/support/api';
 import {createFakeRecorder} from './fakeRecorder';
 import {startFaultProxy} from './faultProxy';
@@ -36,6 +38,7 @@ function subscribeToEvent(name: string, listener) {
 
 function createTestAdapters(apiBaseUrl: string) {
   const recordingFiles = createMemoryFiles();
+  const store = createFakeStore();
   const player = {
     startPlayback: jest.fn(),
     pausePlayback: jest.fn(),
@@ -51,6 +54,10 @@ function createTestAdapters(apiBaseUrl: string) {
     DatePicker: props => <View testID="date-picker" {...props} />,
     VideoPlayer: props => <View testID="video-player" {...props} />,
     fileSharing: {shareFile: jest.fn(async () => {})},
+    store,
+    createBilling: store.createBilling,
+    push: createFakePush(randomUUID()),
+    passkeys: {createCredential: jest.fn(), getAssertion: jest.fn()},
     clearFileCaches: jest.fn(async () => {}),
     createId: randomUUID,
     openSettings: jest.fn(async () => {}),

@@ -72,6 +72,8 @@ beforeEach(async ({device, user}) => {
     recorder: createFakeRecorder(device.files),
     clearFileCaches: async () => {},
     createId: randomUUID,
+    createBilling: () => ({}),
+    push: {setEnabled: async () => {}},
   };
   await createTestDream(user, {body: BODY});
   await restartApp();

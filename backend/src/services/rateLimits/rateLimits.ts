@@ -12,6 +12,7 @@ const WINDOW_SECONDS = {
   RATE_LIMIT_SIGN_INS_PER_IP: 15 * 60,
   RATE_LIMIT_UPLOADS_PER_USER: 60 * 60,
   RATE_LIMIT_TRANSCRIPTIONS_PER_USER: 60 * 60,
+  RATE_LIMIT_RECEIPTS_PER_USER: 60 * 60,
 };
 
 /** Counts one request by `subject` and throws `rate_limited` past the limit. */
