@@ -3,6 +3,7 @@ import {
   VISIBILITIES,
   type DreamRecording,
 } from '@moonwake/contracts/dream';
+import {sql} from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -39,6 +40,11 @@ export const dreams = pgTable(
     inputMode: text({enum: INPUT_MODES}).notNull(),
     recordings: jsonb().$type<DreamRecording[]>().notNull().default([]),
     hidden: boolean().notNull().default(false),
+    /** Set from the automatic hiding until a moderator's decision. */
+    autoHiddenAt: timestamp({withTimezone: true}),
+    /** In milliseconds, so that a feed cursor holds the exact value. */
+    publishedAt: timestamp({withTimezone: true, precision: 3}),
+    hasBeenPublic: boolean().notNull().default(false),
     revision: integer().notNull().default(1),
     changeSequence: bigint({mode: 'number'}).notNull(),
     createdAt: timestamp({withTimezone: true}).notNull().defaultNow(),
@@ -46,6 +52,15 @@ export const dreams = pgTable(
   },
   table => [
     index('dreams_changes_index').on(table.userId, table.changeSequence),
+    index('dreams_world_feed_index')
+      .on(table.publishedAt, table.id)
+      .where(sql`visibility = 'public' and not hidden`),
+    index('dreams_friends_feed_index')
+      .on(table.userId, table.publishedAt, table.id)
+      .where(sql`visibility <> 'private' and not hidden`),
+    index('dreams_auto_hidden_index')
+      .on(table.id)
+      .where(sql`auto_hidden_at is not null`),
   ],
 );
 

@@ -1,26 +1,51 @@
+import {FRIENDSHIP_STATUSES} from '@moonwake/contracts/friends';
+import {sql} from 'drizzle-orm';
 import {
+  date,
+  index,
+  integer,
   pgTable,
   primaryKey,
   text,
   timestamp,
   unique,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 
 import {dreams} from './dreams';
 import {users} from './users';
 
-export const friendships = pgTable('friendships', {
-  id: uuid().primaryKey().defaultRandom(),
-  requesterId: uuid()
-    .notNull()
-    .references(() => users.id, {onDelete: 'cascade'}),
-  addresseeId: uuid()
-    .notNull()
-    .references(() => users.id, {onDelete: 'cascade'}),
-  status: text({enum: ['pending', 'accepted']}).notNull(),
-  createdAt: timestamp({withTimezone: true}).notNull().defaultNow(),
-});
+export const friendships = pgTable(
+  'friendships',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    requesterId: uuid()
+      .notNull()
+      .references(() => users.id, {onDelete: 'cascade'}),
+    addresseeId: uuid()
+      .notNull()
+      .references(() => users.id, {onDelete: 'cascade'}),
+    status: text({enum: FRIENDSHIP_STATUSES}).notNull(),
+    createdAt: timestamp({withTimezone: true}).notNull().defaultNow(),
+  },
+  table => [
+    uniqueIndex('friendships_pair_unique').on(
+      sql`least(requester_id, addressee_id)`,
+      sql`greatest(requester_id, addressee_id)`,
+    ),
+    index('friendships_requester_index').on(
+      table.requesterId,
+      table.status,
+      table.addresseeId,
+    ),
+    index('friendships_addressee_index').on(
+      table.addresseeId,
+      table.status,
+      table.requesterId,
+    ),
+  ],
+);
 
 export const blocks = pgTable(
   'blocks',
@@ -33,7 +58,10 @@ export const blocks = pgTable(
       .references(() => users.id, {onDelete: 'cascade'}),
     createdAt: timestamp({withTimezone: true}).notNull().defaultNow(),
   },
-  table => [primaryKey({columns: [table.blockerId, table.blockedId]})],
+  table => [
+    primaryKey({columns: [table.blockerId, table.blockedId]}),
+    index('blocks_blocked_index').on(table.blockedId, table.blockerId),
+  ],
 );
 
 export const reactions = pgTable(
@@ -47,7 +75,10 @@ export const reactions = pgTable(
       .references(() => users.id, {onDelete: 'cascade'}),
     createdAt: timestamp({withTimezone: true}).notNull().defaultNow(),
   },
-  table => [primaryKey({columns: [table.dreamId, table.userId]})],
+  table => [
+    primaryKey({columns: [table.dreamId, table.userId]}),
+    index('reactions_user_index').on(table.userId, table.dreamId),
+  ],
 );
 
 export const reports = pgTable(
@@ -68,5 +99,20 @@ export const reports = pgTable(
   },
   table => [
     unique('reports_reporter_unique').on(table.dreamId, table.reporterId),
+    index('reports_reporter_index').on(table.reporterId, table.dreamId),
+    index('reports_open_index')
+      .on(table.dreamId)
+      .where(sql`status = 'open'`),
   ],
 );
+
+/** Holds only the countries that reached the privacy threshold. */
+export const countryThemeStats = pgTable('country_theme_stats', {
+  country: text().notNull(),
+  theme: text(),
+  count: integer().notNull(),
+  dreamCount: integer().notNull(),
+  windowEnd: date().notNull(),
+});
+
+export type FriendshipRow = typeof friendships.$inferSelect;

@@ -1,8 +1,10 @@
-import {and, eq} from 'drizzle-orm';
+import {and, eq, getTableColumns, or} from 'drizzle-orm';
 
 import type {Database} from '../../db/database';
+import {dreams} from '../../db/tables/dreams';
 import {mediaItems} from '../../db/tables/generation';
-import type {UserRow} from '../../db/tables/users';
+import {users, type UserRow} from '../../db/tables/users';
+import {isPostUnderReview, isPostVisible} from '../posts/postAccess';
 import {getOwnUpload} from '../uploads/uploads';
 
 type StoredFile = {storageKey: string; contentType: string; byteCount: number};
@@ -14,13 +16,20 @@ async function findMediaFile(
   viewer: UserRow,
   request: FileRequest,
 ): Promise<StoredFile | undefined> {
+  const isSharedWithViewer = and(
+    eq(mediaItems.status, 'ready'),
+    or(isPostVisible(viewer.id), isPostUnderReview().if(viewer.isModerator)),
+  );
   const [item] = await database
-    .select()
+    .select(getTableColumns(mediaItems))
     .from(mediaItems)
+    .innerJoin(users, eq(users.id, mediaItems.userId))
+    // A recap has no dream, so only its owner matches.
+    .leftJoin(dreams, eq(dreams.id, mediaItems.dreamId))
     .where(
       and(
         eq(mediaItems.storageKey, request.storageKey),
-        eq(mediaItems.userId, viewer.id),
+        or(eq(mediaItems.userId, viewer.id), isSharedWithViewer),
       ),
     );
   if (!item) {
