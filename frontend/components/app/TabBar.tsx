@@ -11,14 +11,26 @@ import TabBarItem, {type TabDefinition} from './TabBarItem';
 
 const LEADING_TABS: TabDefinition[] = [
   {
+    routeName: 'feed',
+    label: 'Feed',
+    icon: 'albums-outline',
+    selectedIcon: 'albums',
+  },
+  {
+    routeName: 'map',
+    label: 'Map',
+    icon: 'earth-outline',
+    selectedIcon: 'earth',
+  },
+];
+
+const TRAILING_TABS: TabDefinition[] = [
+  {
     routeName: 'index',
     label: 'Journal',
     icon: 'book-outline',
     selectedIcon: 'book',
   },
-];
-
-const TRAILING_TABS: TabDefinition[] = [
   {
     routeName: 'profile',
     label: 'Profile',
