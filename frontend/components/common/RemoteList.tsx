@@ -1,11 +1,11 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
 import {useState, type ReactElement} from 'react';
-import {RefreshControl, ScrollView, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {LIST_MARGIN} from '@/constants/layout';
-import {useTheme} from '@/hooks/useTheme';
 
+import RefreshControl from './RefreshControl';
 import RequestErrorNotice from './RequestErrorNotice';
 import SkeletonCards from './SkeletonCards';
 
@@ -25,7 +25,6 @@ export default function RemoteList<Item>({
   onRefresh,
   ...listProps
 }: Props<Item>): ReactElement {
-  const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -40,13 +39,7 @@ export default function RemoteList<Item>({
   };
   const scrollProps = {
     refreshControl: (
-      <RefreshControl
-        refreshing={isRefreshing}
-        tintColor={colors.primary}
-        colors={[colors.primary]}
-        progressBackgroundColor={colors.surface}
-        onRefresh={handleRefresh}
-      />
+      <RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} />
     ),
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'on-drag',
