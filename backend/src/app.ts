@@ -22,6 +22,12 @@ import {registerLegalRoutes} from './routes/legalRoutes';
 import {registerMeRoutes} from './routes/meRoutes';
 import {registerPasskeyRoutes} from './routes/passkeyRoutes';
 import {registerPushRoutes} from './routes/pushRoutes';
+import {registerAdRoutes} from './routes/adRoutes';
+import {registerBlockRoutes} from './routes/blockRoutes';
+import {registerFriendRoutes} from './routes/friendRoutes';
+import {registerMapRoutes} from './routes/mapRoutes';
+import {registerModerationRoutes} from './routes/moderationRoutes';
+import {registerPostRoutes} from './routes/postRoutes';
 import {registerTranscriptionRoutes} from './routes/transcriptionRoutes';
 import type {App} from './routes/types';
 import {registerUploadRoutes} from './routes/uploadRoutes';
@@ -43,6 +49,12 @@ function registerRoutes(app: App, dependencies: Dependencies): void {
   registerFileRoutes(app, dependencies);
   registerTranscriptionRoutes(app, dependencies);
   registerDreamRoutes(app, dependencies);
+  registerAdRoutes(app, dependencies);
+  registerBlockRoutes(app, dependencies);
+  registerFriendRoutes(app, dependencies);
+  registerMapRoutes(app, dependencies);
+  registerModerationRoutes(app, dependencies);
+  registerPostRoutes(app, dependencies);
 }
 
 /** `registerExtensions` adds hooks and routes that run before authentication. */

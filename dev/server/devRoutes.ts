@@ -81,7 +81,11 @@ export function registerDevRoutes(
     {
       schema: {
         params: z.object({
-          name: z.enum(['purge-deleted-data', 'refresh-subscriptions']),
+          name: z.enum([
+            'purge-deleted-data',
+            'refresh-subscriptions',
+            'rebuild-map-stats',
+          ]),
         }),
       },
     },

@@ -24,6 +24,10 @@ export function fetchDreamChanges(
   );
 }
 
+export function fetchDream(client: ApiClient, dreamId: string): Promise<Dream> {
+  return client.sendRequest({url: `/dreams/${dreamId}`}, dreamSchema);
+}
+
 export function createDream(
   client: ApiClient,
   data: CreateDreamRequest,

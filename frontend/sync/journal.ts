@@ -9,8 +9,16 @@ import {createRecordLoader, type RecordLoader} from './storage/recordLoader';
 import {createRecordStorage} from './storage/recordStorage';
 import {createRecordWriter} from './storage/recordWriter';
 import type {SyncContext} from './syncContext';
+import {
+  changeVisibility,
+  type VisibilityChange,
+  type VisibilityOutcome,
+} from './visibilityChanges';
 
-type Options = Omit<SyncContext, 'storage' | 'index' | 'writer'> & {
+type Options = Omit<
+  SyncContext,
+  'storage' | 'index' | 'writer' | 'activeVisibilityRequestIds'
+> & {
   accountId: string;
   keyValueStorage: KeyValueStorage;
   scheduleTimer?: ScheduleTimer;
@@ -21,6 +29,7 @@ export type Journal = JournalActions &
   RecordLoader &
   Omit<SyncQueue, 'stopQueue'> & {
     index: Omit<RecordIndex, 'setRecords'>;
+    changeVisibility: (change: VisibilityChange) => Promise<VisibilityOutcome>;
     /** Stops syncing. A response that arrives afterwards is dropped. */
     closeJournal: () => Promise<void>;
     /** Removes everything except unsynced records. Call `closeJournal` first. */
@@ -40,7 +49,13 @@ export function createJournal({
     index,
     dependencies.recordingFiles,
   );
-  const context: SyncContext = {...dependencies, storage, index, writer};
+  const context: SyncContext = {
+    ...dependencies,
+    storage,
+    index,
+    writer,
+    activeVisibilityRequestIds: new Set(),
+  };
   const loader = createRecordLoader(context);
   const {stopQueue, ...queue} = createSyncQueue(context, loader, scheduleTimer);
 
@@ -49,6 +64,7 @@ export function createJournal({
     ...queue,
     ...createJournalActions(context, queue.syncRecord),
     index,
+    changeVisibility: change => changeVisibility(context, queue, change),
     closeJournal() {
       stopQueue();
       return writer.closeWriter();

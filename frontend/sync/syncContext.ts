@@ -12,6 +12,8 @@ export type SyncContext = {
   storage: RecordStorage;
   index: RecordIndex;
   writer: RecordWriter;
+  /** The visibility requests that are in flight. */
+  activeVisibilityRequestIds: Set<string>;
   createId: () => string;
   getCurrentTime: () => Date;
   /** Null asks the server to detect the language. */

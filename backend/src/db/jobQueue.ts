@@ -9,6 +9,7 @@ export type JobPayloads = {
   'purge-deleted-data': object;
   'refresh-subscriptions': object;
   'send-push': {userId: string; pushTokenId: string; event: PushEvent};
+  'rebuild-map-stats': object;
 };
 
 export type JobName = keyof JobPayloads;

@@ -4,6 +4,7 @@ import type {Dependencies} from '../dependencies';
 import {refreshSubscriptions} from '../services/billing/refreshSubscriptions';
 import {purgeDeletedData} from '../services/maintenance/purgeDeletedData';
 import {deliverPush} from '../services/push/pushDelivery';
+import {rebuildMapStats} from '../services/map/mapStats';
 import {runTranscription} from '../services/transcriptions/runTranscription';
 
 type JobHandlers = {
@@ -21,6 +22,7 @@ export const JOB_HANDLERS: JobHandlers = {
   'purge-deleted-data': purgeDeletedData,
   'refresh-subscriptions': refreshSubscriptions,
   'send-push': deliverPush,
+  'rebuild-map-stats': rebuildMapStats,
 };
 
 /** Each group has its own concurrency, so no group can delay another. */
@@ -40,6 +42,13 @@ export function getJobGroups(config: Config): JobGroup[] {
       concurrency: 4,
       crontab: [
         '15 * * * * refresh-subscriptions ?jobKey=refresh-subscriptions',
+      ],
+    },
+    {
+      jobNames: ['rebuild-map-stats'],
+      concurrency: 1,
+      crontab: [
+        '0 * * * * rebuild-map-stats ?fill=1h&jobKey=rebuild-map-stats',
       ],
     },
   ];

@@ -2,11 +2,13 @@ import {randomUUID} from 'node:crypto';
 import {users} from '@moonwake/backend/db/tables/users';
 import type {Dependencies} from '@moonwake/backend/dependencies';
 import {createDream} from '@moonwake/backend/services/dreams/createDream';
+import {foldText} from '@moonwake/contracts/text';
 import {lightFormat} from 'date-fns/lightFormat';
 import {subDays} from 'date-fns/subDays';
 
 import {TEST_LOGINS} from '../testLogins';
 import {SAMPLE_DREAMS, type SampleDream} from './sampleDreams';
+import {seedCommunity} from './seedCommunity';
 
 async function seedDream(
   dependencies: Dependencies,
@@ -32,7 +34,12 @@ async function seedDream(
 export async function seedDatabase(dependencies: Dependencies): Promise<void> {
   const createdUsers = await dependencies.database
     .insert(users)
-    .values(TEST_LOGINS)
+    .values(
+      TEST_LOGINS.map(login => ({
+        ...login,
+        searchName: login.displayName && foldText(login.displayName),
+      })),
+    )
     .onConflictDoNothing()
     .returning();
   for (const user of createdUsers.filter(({displayName}) => displayName)) {
@@ -40,4 +47,5 @@ export async function seedDatabase(dependencies: Dependencies): Promise<void> {
       await seedDream(dependencies, user.id, sampleDream);
     }
   }
+  await seedCommunity(dependencies);
 }

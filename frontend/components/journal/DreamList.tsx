@@ -1,11 +1,11 @@
 import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactElement} from 'react';
-import {RefreshControl, ScrollView, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
+import RefreshControl from '@/components/common/RefreshControl';
 import DeleteDreamDialog from '@/components/dream/DeleteDreamDialog';
 import {LIST_MARGIN} from '@/constants/layout';
 import {useJournalRefresh} from '@/hooks/journal/useJournalRefresh';
-import {useTheme} from '@/hooks/useTheme';
 import type {DreamRecord} from '@/sync/record/types';
 
 import DreamListItem from './DreamListItem';
@@ -23,20 +23,13 @@ export default function DreamList({
   header,
   emptyContent,
 }: Props): ReactElement {
-  const {colors} = useTheme();
   const {isRefreshing, refreshJournal} = useJournalRefresh();
   const [deletingId, setDeletingId] = useState<string | null>(null);
   const scrollProps = {
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'on-drag',
     refreshControl: (
-      <RefreshControl
-        refreshing={isRefreshing}
-        tintColor={colors.primary}
-        colors={[colors.primary]}
-        progressBackgroundColor={colors.surface}
-        onRefresh={refreshJournal}
-      />
+      <RefreshControl refreshing={isRefreshing} onRefresh={refreshJournal} />
     ),
   } as const;
 

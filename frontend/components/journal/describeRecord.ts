@@ -1,6 +1,7 @@
 import {collapseWhitespace} from '@moonwake/contracts/text';
 
 import type {ChipProps} from '@/components/common/Chip';
+import {getSharingChip} from '@/components/sharing/visibilityChip';
 import {hasModifiedDraft, hasSavedDream} from '@/sync/record/record';
 import {
   hasFailedTranscript,
@@ -48,6 +49,7 @@ export function listStatusChips(record: DreamRecord): ChipProps[] {
     record.notice === 'deletion_dropped'
       ? createProblemChip('Not deleted')
       : null,
+    getSharingChip(record),
   ];
   return chips.filter(chip => chip !== null);
 }

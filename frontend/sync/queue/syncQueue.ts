@@ -3,6 +3,7 @@ import {ignoreError} from '@/utils/ignoreError';
 import {getNextStep} from '../record/nextStep';
 import type {RecordLoader} from '../storage/recordLoader';
 import type {SyncContext} from '../syncContext';
+import {confirmVisibilityChanges} from '../visibilityChanges';
 import {pullChanges} from './pullChanges';
 import {pushRecord} from './pushRecord';
 import {
@@ -63,6 +64,7 @@ export function createSyncQueue(
       );
     }
     await pull;
+    await confirmVisibilityChanges(context);
     return 'done';
   }, scheduleTimer);
 

@@ -80,4 +80,6 @@ export type DreamRecord = {
   notice: RecordNotice | null;
   /** The most recent conflict copy that was made of this record. */
   lastCopyId: string | null;
+  /** Set while the server's visibility may differ from the snapshot's. */
+  unconfirmedVisibilityRequestId?: string;
 };

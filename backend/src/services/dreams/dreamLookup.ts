@@ -64,3 +64,18 @@ export async function findTombstoneOwnerId(
     .where(eq(dreamTombstones.id, dreamId));
   return tombstone?.userId;
 }
+
+/** Like `getOwnDream`, but throws `dream_deleted` for the user's own tombstone. */
+export async function getUpdatableDream(
+  executor: QueryExecutor,
+  userId: string,
+  dreamId: string,
+): Promise<DreamWithMedia> {
+  const dream = await findOwnDream(executor, userId, dreamId);
+  if (dream) {
+    return dream;
+  }
+  throw (await findTombstoneOwnerId(executor, dreamId)) === userId
+    ? createDreamDeletedError(dreamId)
+    : createDreamNotFoundError(dreamId);
+}

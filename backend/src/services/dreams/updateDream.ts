@@ -5,13 +5,7 @@ import type {Dependencies} from '../../dependencies';
 import {withUserLock} from '../users/userLock';
 import {applyDreamChange} from './dreamChanges';
 import {assertDreamDateNotInFuture} from './dreamDate';
-import {
-  assertBaseRevision,
-  createDreamDeletedError,
-  createDreamNotFoundError,
-  findOwnDream,
-  findTombstoneOwnerId,
-} from './dreamLookup';
+import {assertBaseRevision, getUpdatableDream} from './dreamLookup';
 import {releaseRecordings, retainRecordings} from './recordingReferences';
 import type {DreamWithMedia} from './serializeDream';
 
@@ -22,14 +16,7 @@ export function updateDream(
   {baseRevision, ...fields}: UpdateDreamRequest,
 ): Promise<DreamWithMedia> {
   return withUserLock(database, userId, async transaction => {
-    const dream = await findOwnDream(transaction, userId, dreamId);
-    if (!dream) {
-      const isDeleted =
-        (await findTombstoneOwnerId(transaction, dreamId)) === userId;
-      throw isDeleted
-        ? createDreamDeletedError(dreamId)
-        : createDreamNotFoundError(dreamId);
-    }
+    const dream = await getUpdatableDream(transaction, userId, dreamId);
     // This makes the retry of a committed update succeed.
     if (isDeepStrictEqual({...dream, ...fields}, dream)) {
       return dream;

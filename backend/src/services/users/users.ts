@@ -1,3 +1,4 @@
+import {foldText} from '@moonwake/contracts/text';
 import type {Tier, UpdateUserRequest, User} from '@moonwake/contracts/user';
 import {eq} from 'drizzle-orm';
 
@@ -63,7 +64,10 @@ export async function updateUser(
   }
   return database
     .update(users)
-    .set(changes)
+    .set({
+      ...changes,
+      searchName: changes.displayName && foldText(changes.displayName),
+    })
     .where(eq(users.id, user.id))
     .returning()
     .then(getOnlyRow);

@@ -8,6 +8,8 @@ import Screen from '@/components/common/Screen';
 import ScrollPage from '@/components/common/ScrollPage';
 import NotificationsRow from '@/components/profile/NotificationsRow';
 import PlanCard from '@/components/profile/PlanCard';
+import FriendsRow from '@/components/friends/FriendsRow';
+import ModerationRow from '@/components/moderation/ModerationRow';
 import ProfileHeader from '@/components/profile/ProfileHeader';
 import SignOutRow from '@/components/profile/SignOutRow';
 import {APPEARANCE_OPTIONS} from '@/constants/appearance';
@@ -24,6 +26,8 @@ export default function ProfileRoute(): ReactElement {
         <ProfileHeader />
         <PlanCard />
         <View>
+          <FriendsRow />
+          <ModerationRow />
           <ListRow
             label="Name and country"
             onPress={() => router.navigate('/settings/name')}

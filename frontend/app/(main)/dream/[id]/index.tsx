@@ -1,7 +1,6 @@
 import {useLocalSearchParams} from 'expo-router';
 import type {ReactElement} from 'react';
 
-import Chip from '@/components/common/Chip';
 import NavigationBar from '@/components/common/NavigationBar';
 import Screen from '@/components/common/Screen';
 import ScrollPage from '@/components/common/ScrollPage';
@@ -11,6 +10,8 @@ import DreamText from '@/components/dream/DreamText';
 import MissingDreamScreen from '@/components/dream/MissingDreamScreen';
 import RatingSummary from '@/components/dream/RatingSummary';
 import RecordingList from '@/components/recording/RecordingList';
+import HiddenDreamNotice from '@/components/sharing/HiddenDreamNotice';
+import VisibilityButton from '@/components/sharing/VisibilityButton';
 import {useDreamDetail} from '@/hooks/dream/useDreamDetail';
 import {getSavedFields} from '@/sync/record/record';
 import {listSavedRecordings} from '@/sync/record/recordings';
@@ -24,11 +25,12 @@ export default function DreamDetailRoute(): ReactElement {
   return (
     <Screen>
       <NavigationBar>
-        <Chip label="Private" icon="lock-closed" size="large" />
+        <VisibilityButton record={record} />
         <DreamMenu dreamId={record.id} />
       </NavigationBar>
       <ScrollPage>
         <DreamNotices record={record} unseenCopyId={unseenCopyId} />
+        <HiddenDreamNotice record={record} />
         <DreamText record={record} />
         <RatingSummary fields={getSavedFields(record)} />
         <RecordingList
