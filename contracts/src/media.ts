@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {idSchema} from './identifiers';
 import {JOB_STATUSES} from './jobStatus';
 
 export const MEDIA_KINDS = ['image', 'video', 'face_image', 'recap'] as const;
@@ -17,5 +18,20 @@ export const mediaItemSchema = z.object({
   createdAt: z.string(),
 });
 
+export const mediaRequestSchema = z.object({
+  id: idSchema.optional().describe('A repeated id is not charged again.'),
+  kind: z.enum(MEDIA_KINDS).exclude(['recap']),
+  style: z.enum(IMAGE_STYLES).nullish(),
+  sourceMediaId: idSchema
+    .optional()
+    .describe("For a face image: one of the dream's ready images."),
+});
+
+export type MediaRequest = z.infer<typeof mediaRequestSchema>;
 export type MediaItem = z.infer<typeof mediaItemSchema>;
 export type ImageStyle = (typeof IMAGE_STYLES)[number];
+
+/** True if a face can be inserted into `item`. */
+export function isFaceSource(item: MediaItem): boolean {
+  return item.kind === 'image' && item.status === 'ready';
+}

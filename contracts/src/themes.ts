@@ -11,4 +11,6 @@ export const DREAM_THEMES = [
   'celebration',
 ] as const;
 
+export const MAX_THEME_COUNT = 5;
+
 export type DreamTheme = (typeof DREAM_THEMES)[number];

@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {idSchema, storageKeySchema} from './identifiers';
 
-export const UPLOAD_PURPOSES = ['audio'] as const;
+export const UPLOAD_PURPOSES = ['audio', 'face'] as const;
 
 export const uploadFieldsSchema = z.object({
   id: idSchema,

@@ -1,3 +1,4 @@
+import {randomInt} from 'node:crypto';
 import axios, {type AxiosInstance, type AxiosResponse} from 'axios';
 import type {z} from 'zod';
 
@@ -6,7 +7,8 @@ const MAX_RESPONSE_BYTES = 64 * 1024 * 1024;
 
 export type InferenceEndpoint = {
   url: string;
-  model: string;
+  /** A server that hosts one model needs no name. */
+  model?: string;
   apiKey?: string;
   timeoutMs?: number;
 };
@@ -14,8 +16,10 @@ export type InferenceEndpoint = {
 // Node's fetch aborts after 300 s without response headers, so this uses axios.
 export function createInferenceClient(
   endpoint: InferenceEndpoint,
+  signal?: AbortSignal,
 ): AxiosInstance {
   return axios.create({
+    signal,
     timeout: endpoint.timeoutMs ?? DEFAULT_TIMEOUT_MS,
     headers: endpoint.apiKey
       ? {Authorization: `Bearer ${endpoint.apiKey}`}
@@ -43,4 +47,33 @@ export function parseInferenceResponse<Body>(
     );
   }
   return result.data;
+}
+
+/**
+ * Removes the delimiters of chat template tokens (`<|im_start|>`, `[INST]`), of
+ * sd-server's `<sd_cpp_extra_args>` and of LocalAI's negative prompt (`|`).
+ */
+export function removeControlSyntax(text: string): string {
+  return text.replace(/[<>|[\]]/g, ' ');
+}
+
+/** SGLang's default seed is constant, so a retry would return the same output. */
+export function createRandomSeed(): number {
+  return randomInt(2 ** 31);
+}
+
+/** Returns the multipart fields that image edits and videos have in common. */
+export function createInferenceForm(
+  {model}: InferenceEndpoint,
+  prompt: string,
+  options: Record<string, string>,
+): FormData {
+  const form = new FormData();
+  if (model) {
+    form.append('model', model);
+  }
+  form.append('prompt', removeControlSyntax(prompt));
+  form.append('seed', String(createRandomSeed()));
+  Object.entries(options).forEach(([name, value]) => form.append(name, value));
+  return form;
 }

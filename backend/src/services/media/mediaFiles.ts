@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import sharp from 'sharp';
 
 import type {FileStorage} from '../../adapters/fileStorage/types';
+import type {GeneratedVideo} from '../../adapters/inference/types';
 
 const THUMBNAIL_SIZE = 640;
 const MAX_THUMBNAIL_BYTES = 60_000;
@@ -39,7 +40,7 @@ export async function storeMediaFiles(
   const thumbnailKey = `${storageKey}-thumbnail`;
   await Promise.all([
     fileStorage.writeFile(storageKey, content),
-    fileStorage.writeFile(thumbnailKey, new Blob([thumbnail])),
+    fileStorage.writeFile(thumbnailKey, new Blob([new Uint8Array(thumbnail)])),
   ]);
   return {
     storageKey,
@@ -48,4 +49,20 @@ export async function storeMediaFiles(
     thumbnailKey,
     thumbnailByteCount: thumbnail.length,
   };
+}
+
+export function storeImageFiles(
+  fileStorage: FileStorage,
+  jpeg: Buffer,
+): Promise<MediaFileColumns> {
+  const content = new Blob([new Uint8Array(jpeg)], {type: 'image/jpeg'});
+  return storeMediaFiles(fileStorage, content, jpeg);
+}
+
+export function storeVideoFiles(
+  fileStorage: FileStorage,
+  {clip, poster}: GeneratedVideo,
+): Promise<MediaFileColumns> {
+  const content = new Blob([new Uint8Array(clip)], {type: 'video/mp4'});
+  return storeMediaFiles(fileStorage, content, poster);
 }

@@ -1,0 +1,52 @@
+import type {AnalysisContent, AnalysisScope} from '@moonwake/contracts/coach';
+import type {DreamTheme} from '@moonwake/contracts/themes';
+
+export type SafetyChecker = {
+  /** Rejects if it obtains no verdict. A rejection is never an approval. */
+  isTextAllowed: (text: string) => Promise<boolean>;
+};
+
+export type ThemeExtractor = {
+  /** Resolves to 1 to `MAX_THEME_COUNT` distinct themes. */
+  extractThemes: (text: string) => Promise<DreamTheme[]>;
+};
+
+export type DreamAnalyzer = {
+  analyzeDreams: (
+    request: {scope: AnalysisScope; text: string},
+    signal?: AbortSignal,
+  ) => Promise<AnalysisContent>;
+};
+
+export type ImageGenerator = {
+  /** Resolves to unvalidated bytes. Pass them to `encodeGeneratedImage`. */
+  generateImage: (prompt: string, signal?: AbortSignal) => Promise<Buffer>;
+};
+
+export type FaceInserter = {
+  /** `scene` and `face` are JPEG. Resolves to unvalidated bytes. */
+  insertFace: (
+    request: {prompt: string; scene: Buffer; face: Buffer},
+    signal?: AbortSignal,
+  ) => Promise<Buffer>;
+};
+
+/** `clip` is an H.264 MP4, and `poster` is its first frame. */
+export type GeneratedVideo = {clip: Buffer; poster: Buffer};
+
+export type VideoGenerator = {
+  generateVideo: (
+    prompt: string,
+    signal?: AbortSignal,
+  ) => Promise<GeneratedVideo>;
+};
+
+/** A null adapter is an unconfigured capability. */
+export type InferenceAdapters = {
+  safetyChecker: SafetyChecker | null;
+  themeExtractor: ThemeExtractor | null;
+  dreamAnalyzer: DreamAnalyzer | null;
+  imageGenerator: ImageGenerator | null;
+  faceInserter: FaceInserter | null;
+  videoGenerator: VideoGenerator | null;
+};
