@@ -1,5 +1,6 @@
 import {JOB_STATUSES} from '@moonwake/contracts/jobStatus';
 import {IMAGE_STYLES, MEDIA_KINDS} from '@moonwake/contracts/media';
+import {sql} from 'drizzle-orm';
 import {
   index,
   integer,
@@ -14,6 +15,8 @@ import {
 
 import {dreams} from './dreams';
 import {users} from './users';
+
+const IS_ACTIVE = sql`status in ('queued', 'running')`;
 
 export const mediaItems = pgTable(
   'media_items',
@@ -30,6 +33,10 @@ export const mediaItems = pgTable(
     status: text({enum: JOB_STATUSES}).notNull(),
     jobId: text(),
     error: text(),
+    /** The text that passed the safety check. Null once the job has finished. */
+    prompt: text(),
+    /** The scene of a face image. That item may have been deleted since. */
+    sourceMediaId: uuid(),
     /** The file columns are null until the item is ready. */
     storageKey: text().unique(),
     contentType: text(),
@@ -41,6 +48,7 @@ export const mediaItems = pgTable(
   },
   table => [
     index('media_items_dream_index').on(table.dreamId),
+    index('media_items_active_index').on(table.userId).where(IS_ACTIVE),
     unique('media_items_recap_unique').on(table.userId, table.month),
   ],
 );
@@ -56,6 +64,8 @@ export const analyses = pgTable(
     scope: text({enum: ['dream', 'history']}).notNull(),
     status: text({enum: JOB_STATUSES}).notNull(),
     error: text(),
+    /** The text that passed the safety check. Null once the job has finished. */
+    prompt: text(),
     symbols: jsonb()
       .$type<{name: string; meaning: string}[]>()
       .notNull()
@@ -67,6 +77,7 @@ export const analyses = pgTable(
   table => [
     index('analyses_user_index').on(table.userId),
     index('analyses_dream_index').on(table.dreamId),
+    index('analyses_active_index').on(table.userId).where(IS_ACTIVE),
   ],
 );
 
@@ -87,3 +98,4 @@ export const usageMonths = pgTable(
 );
 
 export type MediaItemRow = typeof mediaItems.$inferSelect;
+export type AnalysisRow = typeof analyses.$inferSelect;

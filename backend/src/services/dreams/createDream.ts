@@ -12,6 +12,7 @@ import {
   findOwnDream,
   findTombstoneOwnerId,
 } from './dreamLookup';
+import {enqueueThemeExtraction} from './dreamThemes';
 import {retainRecordings} from './recordingReferences';
 import {DREAM_COLUMNS, type DreamWithMedia} from './serializeDream';
 
@@ -54,6 +55,7 @@ export function createDream(
       // The id belongs to another user's dream.
       throw createDreamNotFoundError(request.id);
     }
+    await enqueueThemeExtraction(transaction, dream.id);
     return {dream, isCreated: true};
   });
 }

@@ -1,7 +1,11 @@
+import {JOB_ERRORS} from '@moonwake/contracts/generationJobs';
 import {eq} from 'drizzle-orm';
 
 import {dreams, dreamTombstones} from '../../db/tables/dreams';
+import {analyses, mediaItems} from '../../db/tables/generation';
 import type {Dependencies} from '../../dependencies';
+import {failAnalysisJobs} from '../generation/failJobs';
+import {deleteMediaRows} from '../media/deleteMedia';
 import {withUserLock} from '../users/userLock';
 import {allocateChangeSequence} from './dreamChanges';
 import {
@@ -30,6 +34,13 @@ export function deleteDream(
       assertBaseRevision(dream, baseRevision);
     }
 
+    await deleteMediaRows(transaction, eq(mediaItems.dreamId, dreamId));
+    // Refunds the unfinished analyses before the cascade deletes them.
+    await failAnalysisJobs(
+      transaction,
+      eq(analyses.dreamId, dreamId),
+      JOB_ERRORS.generationFailed,
+    );
     await transaction.delete(dreams).where(eq(dreams.id, dreamId));
     await transaction.insert(dreamTombstones).values({
       id: dreamId,

@@ -12,6 +12,8 @@ import {
   findOwnDream,
   findTombstoneOwnerId,
 } from './dreamLookup';
+import {joinDreamText} from './dreamText';
+import {enqueueThemeExtraction} from './dreamThemes';
 import {releaseRecordings, retainRecordings} from './recordingReferences';
 import type {DreamWithMedia} from './serializeDream';
 
@@ -40,11 +42,17 @@ export function updateDream(
     if (fields.dreamDate) {
       assertDreamDateNotInFuture(fields.dreamDate, now);
     }
+    const isTextChanged =
+      joinDreamText({...dream, ...fields}) !== joinDreamText(dream);
     const updatedDream = await applyDreamChange(transaction, dream, {
       ...fields,
+      themes: isTextChanged ? [] : dream.themes,
       revision: dream.revision + 1,
       updatedAt: now,
     });
+    if (isTextChanged) {
+      await enqueueThemeExtraction(transaction, dreamId);
+    }
     if (fields.recordings) {
       await retainRecordings(transaction, userId, fields.recordings);
       await releaseRecordings(transaction, dream.recordings, now);

@@ -5,6 +5,7 @@ import {
 } from '@moonwake/contracts/quotas';
 import {and, eq} from 'drizzle-orm';
 
+import type {QueryExecutor} from '../../db/database';
 import {usageMonths} from '../../db/tables/generation';
 import type {UserRow} from '../../db/tables/users';
 import type {Dependencies} from '../../dependencies';
@@ -19,12 +20,12 @@ export function getQuotaResetTime(now: Date): Date {
   return new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1));
 }
 
-export async function getUsage(
-  {database, getCurrentTime}: Dependencies,
+export async function readUsage(
+  executor: QueryExecutor,
   user: UserRow,
+  now: Date,
 ): Promise<Usage> {
-  const now = getCurrentTime();
-  const [counts] = await database
+  const [counts] = await executor
     .select()
     .from(usageMonths)
     .where(
@@ -44,4 +45,11 @@ export async function getUsage(
     faces: getQuotaUsage('faces'),
     resetsAt: getQuotaResetTime(now).toISOString(),
   };
+}
+
+export function getUsage(
+  {database, getCurrentTime}: Dependencies,
+  user: UserRow,
+): Promise<Usage> {
+  return readUsage(database, user, getCurrentTime());
 }

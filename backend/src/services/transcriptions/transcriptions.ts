@@ -17,7 +17,7 @@ async function findOwnTranscription(
   userId: string,
   audioKey: string,
 ): Promise<Transcription | undefined> {
-  await getOwnUpload(database, userId, audioKey);
+  await getOwnUpload(database, userId, audioKey, 'audio');
   const [transcription] = await database
     .select()
     .from(transcriptions)

@@ -1,19 +1,26 @@
 import {subDays} from 'date-fns/subDays';
-import {and, eq, lt} from 'drizzle-orm';
+import {subHours} from 'date-fns/subHours';
+import {and, eq, lt, or} from 'drizzle-orm';
 
 import {uploads} from '../../db/tables/uploads';
 import type {Dependencies} from '../../dependencies';
 
 export const UPLOAD_RETENTION_DAYS = 7;
+/** An unreferenced face photo has no recorded consent. */
+const FACE_UPLOAD_RETENTION_HOURS = 1;
 
 export async function purgeUnreferencedUploads({
   database,
   fileStorage,
   getCurrentTime,
 }: Dependencies): Promise<void> {
-  const isExpired = lt(
-    uploads.unreferencedSince,
-    subDays(getCurrentTime(), UPLOAD_RETENTION_DAYS),
+  const now = getCurrentTime();
+  const isExpired = or(
+    lt(uploads.unreferencedSince, subDays(now, UPLOAD_RETENTION_DAYS)),
+    and(
+      eq(uploads.purpose, 'face'),
+      lt(uploads.unreferencedSince, subHours(now, FACE_UPLOAD_RETENTION_HOURS)),
+    ),
   );
   const expiredUploads = await database
     .select({storageKey: uploads.storageKey})

@@ -8,6 +8,7 @@ import type {QueryExecutor} from '../../db/database';
 import {uploads, type UploadRow} from '../../db/tables/uploads';
 import type {Dependencies} from '../../dependencies';
 import {detectAudioType} from './detectAudioType';
+import {encodeFacePhoto} from './encodeFacePhoto';
 
 /** Stores the file at `filePath`. A repeated `id` keeps the first file. */
 export async function storeUpload(
@@ -16,8 +17,10 @@ export async function storeUpload(
   {id, purpose}: UploadFields,
   filePath: string,
 ): Promise<string> {
-  const contentType = await detectAudioType(filePath);
-  const content = await openAsBlob(filePath);
+  const content =
+    purpose === 'face'
+      ? await encodeFacePhoto(filePath)
+      : await openAsBlob(filePath, {type: await detectAudioType(filePath)});
   const storageKey = hash('sha256', `${userId}:${id}`);
 
   // The row commits only after the file is stored, so a row implies a file.
@@ -28,7 +31,7 @@ export async function storeUpload(
         storageKey,
         userId,
         purpose,
-        contentType,
+        contentType: content.type,
         byteCount: content.size,
         unreferencedSince: getCurrentTime(),
       })
@@ -40,16 +43,18 @@ export async function storeUpload(
   return storageKey;
 }
 
+/** With a `purpose`, an upload that has another purpose is not found. */
 export async function getOwnUpload(
   executor: QueryExecutor,
   userId: string,
   storageKey: string,
+  purpose?: UploadFields['purpose'],
 ): Promise<UploadRow> {
   const [upload] = await executor
     .select()
     .from(uploads)
     .where(and(eq(uploads.storageKey, storageKey), eq(uploads.userId, userId)));
-  if (!upload) {
+  if (!upload || (purpose && upload.purpose !== purpose)) {
     throw new ApiError('not_found', `storageKey=${storageKey} was not found`);
   }
   return upload;
