@@ -13,13 +13,12 @@ import {
   type DreamWithMedia,
 } from './serializeDream';
 
-function isInSequenceRange(
+function isAfterStartSequence(
   table: typeof dreams | typeof dreamTombstones,
 ): SQL | undefined {
   return and(
     eq(table.userId, sql.placeholder('userId')),
     gt(table.changeSequence, sql.placeholder('startSequence')),
-    lte(table.changeSequence, sql.placeholder('endSequence')),
   );
 }
 
@@ -27,7 +26,7 @@ const getChangedDreamsQuery = definePreparedQuery(database =>
   database
     .select(DREAM_COLUMNS)
     .from(dreams)
-    .where(isInSequenceRange(dreams))
+    .where(isAfterStartSequence(dreams))
     .orderBy(dreams.changeSequence)
     .limit(sql.placeholder('limit'))
     .prepare('select_changed_dreams'),
@@ -37,7 +36,12 @@ const getTombstonesQuery = definePreparedQuery(database =>
   database
     .select()
     .from(dreamTombstones)
-    .where(isInSequenceRange(dreamTombstones))
+    .where(
+      and(
+        isAfterStartSequence(dreamTombstones),
+        lte(dreamTombstones.changeSequence, sql.placeholder('endSequence')),
+      ),
+    )
     .orderBy(dreamTombstones.changeSequence)
     .limit(sql.placeholder('limit'))
     .prepare('select_dream_tombstones'),
@@ -82,23 +86,29 @@ export async function listDreamChanges(
   user: UserRow,
   {cursor, limit}: DreamChangesQuery,
 ): Promise<DreamChanges> {
-  // Every change up to `lastChangeSequence` has committed, so the two queries
-  // agree without a shared snapshot. A later change is left for the next call.
   const parameters = {
     userId: user.id,
     startSequence: Number(cursor ?? 0),
-    endSequence: user.lastChangeSequence,
     limit,
   };
-  const [changedDreams, tombstones] = await Promise.all([
-    getChangedDreamsQuery(database).execute(parameters),
-    getTombstonesQuery(database).execute(parameters),
-  ]);
+  // This query has no upper bound: a job may have moved a dream past
+  // `lastChangeSequence` since `user` was read, and it must still be listed.
+  const changedDreams =
+    await getChangedDreamsQuery(database).execute(parameters);
+  // Changes commit in sequence order, so every tombstone up to here is visible.
+  const endSequence = Math.max(
+    user.lastChangeSequence,
+    changedDreams.at(-1)?.changeSequence ?? 0,
+  );
+  const tombstones = await getTombstonesQuery(database).execute({
+    ...parameters,
+    endSequence,
+  });
 
   // The page ends where the first list that reached `limit` ends.
   const pageEndSequence = Math.min(
-    changedDreams[limit - 1]?.changeSequence ?? user.lastChangeSequence,
-    tombstones[limit - 1]?.changeSequence ?? user.lastChangeSequence,
+    changedDreams[limit - 1]?.changeSequence ?? endSequence,
+    tombstones[limit - 1]?.changeSequence ?? endSequence,
   );
   const isInPage = (row: {changeSequence: number}): boolean =>
     row.changeSequence <= pageEndSequence;
@@ -106,6 +116,6 @@ export async function listDreamChanges(
     items: changedDreams.filter(isInPage).map(serializeDream),
     deletedIds: tombstones.filter(isInPage).map(({id}) => id),
     cursor: String(pageEndSequence),
-    hasMore: pageEndSequence < user.lastChangeSequence,
+    hasMore: pageEndSequence < endSequence,
   };
 }

@@ -30,15 +30,17 @@ function classifyError(error: unknown): JobError {
 
 /** Runs `steps`. An error or a timeout fails `job` and refunds it. */
 export async function superviseJob<Result>(
-  {database, getCurrentTime, logger}: Dependencies,
+  dependencies: Dependencies,
   table: JobTable,
   job: RunningJob,
   steps: JobSteps<Result>,
 ): Promise<void> {
+  const {database, logger} = dependencies;
   const isThisJob = eq(table.id, job.id);
   const controller = new AbortController();
   const isExpired = (): boolean =>
-    getCurrentTime().getTime() - job.createdAt.getTime() >= JOB_TIMEOUT_MS;
+    dependencies.getCurrentTime().getTime() - job.createdAt.getTime() >=
+    JOB_TIMEOUT_MS;
 
   function assertNotExpired(): void {
     if (isExpired()) {

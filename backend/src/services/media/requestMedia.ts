@@ -16,6 +16,7 @@ import {enqueueJob} from '../../db/jobQueue';
 import {mediaItems, type MediaItemRow} from '../../db/tables/generation';
 import type {UserRow} from '../../db/tables/users';
 import type {Dependencies} from '../../dependencies';
+import {applyDreamChange} from '../dreams/dreamChanges';
 import {getOwnDream} from '../dreams/dreamLookup';
 import type {DreamWithMedia} from '../dreams/serializeDream';
 import {findFacePhotoKey} from '../face/facePhoto';
@@ -126,6 +127,7 @@ export async function requestMedia(
       }
       const jobName = kind === 'video' ? 'generate-video' : 'generate-image';
       await enqueueJob(transaction, jobName, {mediaId: id});
+      await applyDreamChange(transaction, {id: dreamId, userId: user.id});
       return item;
     },
   });
