@@ -5,23 +5,30 @@ import IconButton from '@/components/common/IconButton';
 import IndexTabs, {type IndexTab} from '@/components/common/IndexTabs';
 import Screen from '@/components/common/Screen';
 import TabHeader from '@/components/common/TabHeader';
+import InsightsPage from '@/components/insights/InsightsPage';
 import DreamList from '@/components/journal/DreamList';
 import EmptyJournal from '@/components/journal/EmptyJournal';
 import JournalSearch from '@/components/journal/JournalSearch';
 import JournalStatus from '@/components/journal/JournalStatus';
+import {useJobPolling} from '@/hooks/generation/useJobPolling';
 import {useListedRecords} from '@/hooks/journal/useRecords';
 
-type JournalPage = 'dreams' | 'calendar';
+type JournalPage = 'dreams' | 'calendar' | 'insights';
+
+const DEFAULT_INSIGHTS_DAY_COUNT = 30;
 
 const TABS: IndexTab<JournalPage>[] = [
   {value: 'dreams', label: 'Dreams', pageColor: 'surfaceVariant'},
   {value: 'calendar', label: 'Calendar', pageColor: 'surface'},
+  {value: 'insights', label: 'Insights', pageColor: 'surfaceVariant'},
 ];
 
 export default function JournalRoute(): ReactElement {
   const records = useListedRecords();
   const [page, setPage] = useState<JournalPage>('dreams');
   const [query, setQuery] = useState<string | null>(null);
+  const [dayCount, setDayCount] = useState(DEFAULT_INSIGHTS_DAY_COUNT);
+  useJobPolling(records);
 
   if (query !== null) {
     return (
@@ -53,6 +60,14 @@ export default function JournalRoute(): ReactElement {
         />
       )}
       {page === 'calendar' && <CalendarPage records={records} />}
+      {page === 'insights' && (
+        <InsightsPage
+          records={records}
+          dayCount={dayCount}
+          onChangeDayCount={setDayCount}
+          onSearch={setQuery}
+        />
+      )}
     </Screen>
   );
 }
