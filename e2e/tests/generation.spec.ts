@@ -83,6 +83,21 @@ test('a generated video plays in the viewer', async ({page, api}) => {
     .toBeGreaterThan(0);
 });
 
+test('the viewer opens at the selected gallery item', async ({page, api}) => {
+  await openNewDream(page, api, {tier: 'ultra'});
+  await generateImage(page);
+  await expect(getPreview(page, 'Fairy tale image')).toBeVisible();
+  await getButton(page, 'Generate video').click();
+  await getButton(page, 'Create video').click();
+  await expect(getPreview(page, 'Video')).toBeVisible();
+  await page.getByRole('radio', {name: 'Fairy tale image, ready'}).click();
+
+  await getPreview(page, 'Fairy tale image').click();
+
+  await expect(page.getByAltText('Fairy tale image')).toBeInViewport();
+  await expect(getText(page, '2 of 2')).toBeVisible();
+});
+
 test('face insertion asks for a photo with consent, then produces a face image', async ({
   page,
   api,

@@ -16,7 +16,7 @@ export function getUtcMonth(time: Date): string {
   return time.toISOString().slice(0, 7);
 }
 
-export function getQuotaResetTime(now: Date): Date {
+function getQuotaResetTime(now: Date): Date {
   return new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1));
 }
 
