@@ -95,3 +95,7 @@ export function waitForEmptyQueue() {
     .poll(() => queryRows('select task_identifier from graphile_worker.jobs'))
     .toEqual([]);
 }
+
+export function sendConcurrently(requestCount: number, sendOneRequest) {
+  return Promise.all(Array.from({length: requestCount}, sendOneRequest));
+}
