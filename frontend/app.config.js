@@ -58,6 +58,17 @@ module.exports = {
         enableBackgroundPlayback: false,
       },
     ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'Moonwake uses the camera to take the photo that places your face in your dream images.',
+        photosPermission:
+          'Moonwake uses the photo that you choose to place your face in your dream images.',
+        // `false` would remove RECORD_AUDIO from the whole app.
+        microphonePermission: MICROPHONE_PERMISSION,
+      },
+    ],
     require.resolve('./plugins/withAsyncStorageSize'),
   ],
   extra: {apiUrl: process.env.MOONWAKE_API_URL},

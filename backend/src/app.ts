@@ -14,11 +14,14 @@ import type {Dependencies} from './dependencies';
 import {registerAuthentication} from './routes/authentication';
 import {registerAuthRoutes} from './routes/authRoutes';
 import {registerBillingRoutes} from './routes/billingRoutes';
+import {registerCoachRoutes} from './routes/coachRoutes';
 import {registerDreamRoutes} from './routes/dreamRoutes';
 import {handleError, handleUnknownRoute} from './routes/errorHandler';
+import {registerFaceRoutes} from './routes/faceRoutes';
 import {registerFileRoutes} from './routes/fileRoutes';
 import {registerHealthRoutes} from './routes/healthRoutes';
 import {registerLegalRoutes} from './routes/legalRoutes';
+import {registerMediaRoutes} from './routes/mediaRoutes';
 import {registerMeRoutes} from './routes/meRoutes';
 import {registerPasskeyRoutes} from './routes/passkeyRoutes';
 import {registerPushRoutes} from './routes/pushRoutes';
@@ -55,6 +58,9 @@ function registerRoutes(app: App, dependencies: Dependencies): void {
   registerMapRoutes(app, dependencies);
   registerModerationRoutes(app, dependencies);
   registerPostRoutes(app, dependencies);
+  registerMediaRoutes(app, dependencies);
+  registerFaceRoutes(app, dependencies);
+  registerCoachRoutes(app, dependencies);
 }
 
 /** `registerExtensions` adds hooks and routes that run before authentication. */

@@ -1,6 +1,7 @@
 import type {Logger} from 'pino';
 
 import type {FileStorage} from './adapters/fileStorage/types';
+import type {InferenceAdapters} from './adapters/inference/types';
 import type {Mailer} from './adapters/mailer/types';
 import type {PushSenders} from './adapters/pushSender/types';
 import type {ReceiptVerifiers} from './adapters/receiptVerifier/types';
@@ -10,7 +11,7 @@ import type {Config} from './config';
 import type {Database} from './db/database';
 
 /** What an entry point passes in. A null adapter is an unconfigured capability. */
-export type Dependencies = {
+export type Dependencies = InferenceAdapters & {
   config: Config;
   database: Database;
   logger: Logger;

@@ -1,5 +1,6 @@
 import {createDiskFileStorage} from './adapters/fileStorage/diskFileStorage';
 import {createS3FileStorage} from './adapters/fileStorage/s3FileStorage';
+import {createInferenceAdapters} from './adapters/inference/inferenceAdapters';
 import {createSmtpMailer} from './adapters/mailer/smtpMailer';
 import {createWhisperTranscriber} from './adapters/transcriber/whisperTranscriber';
 import type {Config} from './config';
@@ -28,6 +29,7 @@ export function createProductionDependencies(config: Config): Dependencies {
       : createDiskFileStorage(config.STORAGE_DIRECTORY),
     ...createPlatformAdapters(config),
     mailer: createSmtpMailer({url: config.SMTP_URL, from: config.MAIL_FROM}),
+    ...createInferenceAdapters(config),
     transcriber: config.TRANSCRIPTION_URL
       ? createWhisperTranscriber({
           url: config.TRANSCRIPTION_URL,

@@ -19,5 +19,11 @@ export function createDevDependencies(
     receiptVerifiers: fakeReceiptVerifiers,
     relyingParty: production.relyingParty ?? previewRelyingParty,
     transcriber: production.transcriber ?? fakes.transcription,
+    safetyChecker: production.safetyChecker ?? fakes.safety,
+    themeExtractor: production.themeExtractor ?? fakes.theme,
+    dreamAnalyzer: production.dreamAnalyzer ?? fakes.coach,
+    imageGenerator: production.imageGenerator ?? fakes.image,
+    faceInserter: production.faceInserter ?? fakes.face,
+    videoGenerator: production.videoGenerator ?? fakes.video,
   };
 }

@@ -13,6 +13,7 @@ import {
 } from './fileSharing/expoFileSharing';
 import {nativePasskeys} from './passkeys/nativePasskeys';
 import {expoPush} from './push/expoPush';
+import {expoPhotoPicker} from './photoPicker/expoPhotoPicker';
 import {createExpoRecorder} from './recorder/expoRecorder';
 import {expoRecordingFiles} from './recordingFiles/expoRecordingFiles';
 import {expoSecureStorage} from './storage/expoSecureStorage';
@@ -31,6 +32,7 @@ export function createDeviceAdapters(apiBaseUrl: string): Adapters {
     passkeys: nativePasskeys,
     push: expoPush,
     createBilling: createDeviceBilling,
+    photoPicker: expoPhotoPicker,
     DatePicker: NativeDatePicker,
     VideoPlayer: ExpoVideoPlayer,
     async clearFileCaches() {

@@ -6,6 +6,7 @@ import type {DatePickerProps} from './datePicker/types';
 import type {FileSharing} from './fileSharing/types';
 import type {Passkeys} from './passkeys/types';
 import type {Push} from './push/types';
+import type {PhotoPicker} from './photoPicker/types';
 import type {Recorder} from './recorder/types';
 import type {RecordingFiles} from './recordingFiles/types';
 import type {KeyValueStorage, SecureStorage} from './storage/types';
@@ -23,6 +24,7 @@ export type Adapters = {
   passkeys: Passkeys;
   push: Push;
   createBilling: (account: BillingAccount) => Billing;
+  photoPicker: PhotoPicker;
   DatePicker: ComponentType<DatePickerProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   /** Removes downloaded images and shared copies, which belong to one account. */

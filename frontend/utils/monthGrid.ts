@@ -6,17 +6,22 @@ import {startOfMonth} from 'date-fns/startOfMonth';
 
 import {formatIsoDate, parseIsoDate} from './dates';
 
-/** Returns the weeks that overlap the month of `isoDate`, each as seven dates. */
-export function listMonthWeeks(isoDate: string, weekStartsOn: Day): string[][] {
-  const date = parseIsoDate(isoDate);
-  return eachWeekOfInterval(
-    {start: startOfMonth(date), end: endOfMonth(date)},
-    {weekStartsOn},
-  ).map(weekStart =>
+/** Returns the weeks that overlap `start` to `end`, each as seven dates. */
+export function listWeeks(
+  start: Date,
+  end: Date,
+  weekStartsOn: Day,
+): string[][] {
+  return eachWeekOfInterval({start, end}, {weekStartsOn}).map(weekStart =>
     Array.from({length: 7}, (_, dayIndex) =>
       formatIsoDate(addDays(weekStart, dayIndex)),
     ),
   );
+}
+
+export function listMonthWeeks(isoDate: string, weekStartsOn: Day): string[][] {
+  const date = parseIsoDate(isoDate);
+  return listWeeks(startOfMonth(date), endOfMonth(date), weekStartsOn);
 }
 
 export function isInSameMonth(isoDate: string, otherIsoDate: string): boolean {

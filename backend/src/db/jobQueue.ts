@@ -6,6 +6,12 @@ import type {QueryExecutor} from './database';
 /** Payloads hold identifiers only, never user text. */
 export type JobPayloads = {
   'transcribe-audio': {audioKey: string};
+  'generate-image': {mediaId: string};
+  'generate-video': {mediaId: string};
+  'analyze-dreams': {analysisId: string};
+  'extract-themes': {dreamId: string};
+  'expire-jobs': object;
+  'delete-files': {storageKeys: string[]};
   'purge-deleted-data': object;
   'refresh-subscriptions': object;
   'send-push': {userId: string; pushTokenId: string; event: PushEvent};
@@ -19,8 +25,9 @@ export async function enqueueJob<Name extends JobName>(
   executor: QueryExecutor,
   name: Name,
   payload: JobPayloads[Name],
+  {priority = 0} = {},
 ): Promise<void> {
   await executor.execute(
-    sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json)`,
+    sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, priority => ${priority})`,
   );
 }

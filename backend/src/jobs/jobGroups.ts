@@ -2,9 +2,14 @@ import type {Config} from '../config';
 import type {JobName, JobPayloads} from '../db/jobQueue';
 import type {Dependencies} from '../dependencies';
 import {refreshSubscriptions} from '../services/billing/refreshSubscriptions';
-import {purgeDeletedData} from '../services/maintenance/purgeDeletedData';
 import {deliverPush} from '../services/push/pushDelivery';
 import {rebuildMapStats} from '../services/map/mapStats';
+import {runAnalysisJob} from '../services/coach/runAnalysisJob';
+import {runThemeExtraction} from '../services/dreams/dreamThemes';
+import {expireJobs} from '../services/generation/expireJobs';
+import {purgeDeletedData} from '../services/maintenance/purgeDeletedData';
+import {deleteFiles} from '../services/media/deleteMedia';
+import {runMediaJob} from '../services/media/runMediaJob';
 import {runTranscription} from '../services/transcriptions/runTranscription';
 
 type JobHandlers = {
@@ -19,6 +24,12 @@ type JobGroup = {jobNames: JobName[]; concurrency: number; crontab?: string[]};
 /** Delivery is at least once, so every handler is idempotent. */
 export const JOB_HANDLERS: JobHandlers = {
   'transcribe-audio': runTranscription,
+  'generate-image': runMediaJob,
+  'generate-video': runMediaJob,
+  'analyze-dreams': runAnalysisJob,
+  'extract-themes': runThemeExtraction,
+  'expire-jobs': expireJobs,
+  'delete-files': deleteFiles,
   'purge-deleted-data': purgeDeletedData,
   'refresh-subscriptions': refreshSubscriptions,
   'send-push': deliverPush,
@@ -33,9 +44,18 @@ export function getJobGroups(config: Config): JobGroup[] {
       concurrency: config.TRANSCRIPTION_CONCURRENCY,
     },
     {
-      jobNames: ['purge-deleted-data'],
+      jobNames: ['analyze-dreams', 'extract-themes'],
+      concurrency: config.TEXT_CONCURRENCY,
+    },
+    {jobNames: ['generate-image'], concurrency: config.IMAGE_CONCURRENCY},
+    {jobNames: ['generate-video'], concurrency: config.VIDEO_CONCURRENCY},
+    {
+      jobNames: ['purge-deleted-data', 'expire-jobs', 'delete-files'],
       concurrency: 1,
-      crontab: ['30 * * * * purge-deleted-data ?jobKey=purge-deleted-data'],
+      crontab: [
+        '30 * * * * purge-deleted-data ?jobKey=purge-deleted-data',
+        '* * * * * expire-jobs ?jobKey=expire-jobs',
+      ],
     },
     {
       jobNames: ['send-push', 'refresh-subscriptions'],

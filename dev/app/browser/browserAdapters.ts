@@ -5,6 +5,7 @@ import type {Adapters} from '@/adapters/types';
 import {browserAudioPlayback} from './browserAudioPlayback';
 import BrowserDatePicker from './BrowserDatePicker';
 import {browserFileSharing} from './browserFileSharing';
+import {browserPhotoPicker} from './browserPhotoPicker';
 import {createBrowserRecorder} from './browserRecorder';
 import {browserRecordingFiles} from './browserRecordingFiles';
 import BrowserVideoPlayer from './BrowserVideoPlayer';
@@ -19,6 +20,7 @@ export function createBrowserAdapters(): Partial<Adapters> {
     recordingFiles: browserRecordingFiles,
     audioPlayback: browserAudioPlayback,
     fileSharing: browserFileSharing,
+    photoPicker: browserPhotoPicker,
     DatePicker: BrowserDatePicker,
     VideoPlayer: BrowserVideoPlayer,
     // The browser revalidates every file with the server.

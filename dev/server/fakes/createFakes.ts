@@ -4,6 +4,16 @@ import {
   type FakeMailer,
 } from './fakeMailer';
 import {createFakePushSender, type FakePushSender} from './fakePushSender';
+import {
+  createFakeFaceInserter,
+  createFakeImageGenerator,
+  createFakeVideoGenerator,
+} from './fakeMediaGenerators';
+import {
+  createFakeDreamAnalyzer,
+  createFakeSafetyChecker,
+  createFakeThemeExtractor,
+} from './fakeTextModels';
 import {createFakeTranscriber, type FakeTranscriber} from './fakeTranscriber';
 
 /** The keys are the names that `PUT /dev/fakes/:name` accepts. */
@@ -11,6 +21,12 @@ export type Fakes = {
   mail: FakeMailer;
   push: FakePushSender;
   transcription: FakeTranscriber;
+  safety: ReturnType<typeof createFakeSafetyChecker>;
+  theme: ReturnType<typeof createFakeThemeExtractor>;
+  coach: ReturnType<typeof createFakeDreamAnalyzer>;
+  image: ReturnType<typeof createFakeImageGenerator>;
+  face: ReturnType<typeof createFakeFaceInserter>;
+  video: ReturnType<typeof createFakeVideoGenerator>;
 };
 
 export function createFakes(options: {
@@ -21,5 +37,11 @@ export function createFakes(options: {
     mail: createFakeMailer(options.onCodeSent),
     push: createFakePushSender(),
     transcription: createFakeTranscriber(options.delayMs),
+    safety: createFakeSafetyChecker(),
+    theme: createFakeThemeExtractor(),
+    coach: createFakeDreamAnalyzer(options.delayMs),
+    image: createFakeImageGenerator(options.delayMs),
+    face: createFakeFaceInserter(options.delayMs),
+    video: createFakeVideoGenerator(options.delayMs),
   };
 }

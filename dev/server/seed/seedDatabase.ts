@@ -9,15 +9,16 @@ import {subDays} from 'date-fns/subDays';
 import {TEST_LOGINS} from '../testLogins';
 import {SAMPLE_DREAMS, type SampleDream} from './sampleDreams';
 import {seedCommunity} from './seedCommunity';
+import {seedDreamMedia} from './seedDreamMedia';
 
 async function seedDream(
   dependencies: Dependencies,
   userId: string,
-  {ageDays, ratings, ...fields}: SampleDream,
+  {ageDays, ratings, imageStyles = [], ...fields}: SampleDream,
 ): Promise<void> {
   const [mood, sleepQuality, vividness, intensity] = ratings;
   const dreamTime = subDays(dependencies.getCurrentTime(), ageDays);
-  await createDream(dependencies, userId, {
+  const {dream} = await createDream(dependencies, userId, {
     ...fields,
     id: randomUUID(),
     inputMode: 'text',
@@ -28,6 +29,9 @@ async function seedDream(
     vividness,
     intensity,
   });
+  for (const style of imageStyles) {
+    await seedDreamMedia(dependencies, dream, 'image', style);
+  }
 }
 
 /** Creates the test logins that do not exist yet and leaves the others unchanged. */

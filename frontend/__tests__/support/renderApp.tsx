@@ -58,6 +58,7 @@ function createTestAdapters(apiBaseUrl: string) {
     createBilling: store.createBilling,
     push: createFakePush(randomUUID()),
     passkeys: {createCredential: jest.fn(), getAssertion: jest.fn()},
+    photoPicker: {pickPhoto: jest.fn(async () => 'cancelled')},
     clearFileCaches: jest.fn(async () => {}),
     createId: randomUUID,
     openSettings: jest.fn(async () => {}),

@@ -1,8 +1,9 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
 import {View} from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -16,6 +17,7 @@ type Props = {
   footer?: ReactNode;
   /** Also keeps the button that follows the focused field above the keyboard. */
   hasButtonBelowField?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 };
 
 /** Scrolling content whose caret and `footer` stay above the keyboard. */
@@ -23,12 +25,14 @@ export default function ScrollPage({
   children,
   footer,
   hasButtonBelowField,
+  scrollRef,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={
           footerHeight +
           CARET_MARGIN +

@@ -16,7 +16,9 @@ export async function requestTranscript(
 ): Promise<string> {
   const form = new FormData();
   form.append('file', new File([wavAudio], 'audio.wav', {type: 'audio/wav'}));
-  form.append('model', endpoint.model);
+  if (endpoint.model) {
+    form.append('model', endpoint.model);
+  }
   form.append('response_format', 'json');
   form.append('temperature', '0');
   // The servers accept two-letter codes only: `en`, not `en-US`.

@@ -10,6 +10,7 @@ import NotificationsRow from '@/components/profile/NotificationsRow';
 import PlanCard from '@/components/profile/PlanCard';
 import FriendsRow from '@/components/friends/FriendsRow';
 import ModerationRow from '@/components/moderation/ModerationRow';
+import FacePhotoRow from '@/components/face/FacePhotoRow';
 import ProfileHeader from '@/components/profile/ProfileHeader';
 import SignOutRow from '@/components/profile/SignOutRow';
 import {APPEARANCE_OPTIONS} from '@/constants/appearance';
@@ -33,6 +34,7 @@ export default function ProfileRoute(): ReactElement {
             onPress={() => router.navigate('/settings/name')}
           />
           <NotificationsRow />
+          <FacePhotoRow />
           <ListRow
             label="Appearance"
             value={
