@@ -27,6 +27,7 @@ export default defineConfig({
           name: 'adapters',
           include: ['backend/tests/realPrograms/*.test.ts'],
           testTimeout: 300_000,
+          fileParallelism: false,
         },
       },
     ],

@@ -12,56 +12,12 @@ import {
 
 import type {Dependencies} from './dependencies';
 import {registerAuthentication} from './routes/authentication';
-import {registerAuthRoutes} from './routes/authRoutes';
-import {registerBillingRoutes} from './routes/billingRoutes';
-import {registerCoachRoutes} from './routes/coachRoutes';
-import {registerDreamRoutes} from './routes/dreamRoutes';
 import {handleError, handleUnknownRoute} from './routes/errorHandler';
-import {registerFaceRoutes} from './routes/faceRoutes';
-import {registerFileRoutes} from './routes/fileRoutes';
-import {registerHealthRoutes} from './routes/healthRoutes';
-import {registerLegalRoutes} from './routes/legalRoutes';
-import {registerMediaRoutes} from './routes/mediaRoutes';
-import {registerMeRoutes} from './routes/meRoutes';
-import {registerPasskeyRoutes} from './routes/passkeyRoutes';
-import {registerPushRoutes} from './routes/pushRoutes';
-import {registerAdRoutes} from './routes/adRoutes';
-import {registerBlockRoutes} from './routes/blockRoutes';
-import {registerFriendRoutes} from './routes/friendRoutes';
-import {registerMapRoutes} from './routes/mapRoutes';
-import {registerModerationRoutes} from './routes/moderationRoutes';
-import {registerPostRoutes} from './routes/postRoutes';
-import {registerTranscriptionRoutes} from './routes/transcriptionRoutes';
+import {registerRoutes} from './routes/registerRoutes';
 import type {App} from './routes/types';
-import {registerUploadRoutes} from './routes/uploadRoutes';
-import {registerWellKnownRoutes} from './routes/wellKnownRoutes';
 
 /** Long enough to receive the largest upload over a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 600_000;
-
-function registerRoutes(app: App, dependencies: Dependencies): void {
-  registerHealthRoutes(app, dependencies);
-  registerLegalRoutes(app, dependencies);
-  registerAuthRoutes(app, dependencies);
-  registerPasskeyRoutes(app, dependencies);
-  registerWellKnownRoutes(app, dependencies);
-  registerMeRoutes(app, dependencies);
-  registerBillingRoutes(app, dependencies);
-  registerPushRoutes(app, dependencies);
-  registerUploadRoutes(app, dependencies);
-  registerFileRoutes(app, dependencies);
-  registerTranscriptionRoutes(app, dependencies);
-  registerDreamRoutes(app, dependencies);
-  registerAdRoutes(app, dependencies);
-  registerBlockRoutes(app, dependencies);
-  registerFriendRoutes(app, dependencies);
-  registerMapRoutes(app, dependencies);
-  registerModerationRoutes(app, dependencies);
-  registerPostRoutes(app, dependencies);
-  registerMediaRoutes(app, dependencies);
-  registerFaceRoutes(app, dependencies);
-  registerCoachRoutes(app, dependencies);
-}
 
 /** `registerExtensions` adds hooks and routes that run before authentication. */
 export async function createApp(

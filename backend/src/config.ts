@@ -1,3 +1,4 @@
+import {existsSync} from 'node:fs';
 import {z} from 'zod';
 
 import {PLATFORM_VARIABLES} from './platformConfig';
@@ -48,10 +49,16 @@ const configSchema = z.object({
   VIDEO_MODEL: z.string().optional(),
   VIDEO_API_KEY: z.string().optional(),
   VIDEO_CONCURRENCY: positiveIntegerSchema.default(1),
+  RECAP_FONT_PATH: z
+    .string()
+    .refine(existsSync, 'must be a font file')
+    .optional(),
   WORKER_HEARTBEAT_INTERVAL_MS: positiveIntegerSchema.default(10_000),
 
   RATE_LIMIT_CODES_PER_EMAIL: positiveIntegerSchema.default(5),
   RATE_LIMIT_SIGN_INS_PER_IP: positiveIntegerSchema.default(60),
+  RATE_LIMIT_FRIEND_REQUESTS_PER_USER: positiveIntegerSchema.default(60),
+  RATE_LIMIT_GENERATIONS_PER_USER: positiveIntegerSchema.default(300),
   RATE_LIMIT_UPLOADS_PER_USER: positiveIntegerSchema.default(60),
   RATE_LIMIT_TRANSCRIPTIONS_PER_USER: positiveIntegerSchema.default(60),
   RATE_LIMIT_RECEIPTS_PER_USER: positiveIntegerSchema.default(240),

@@ -6,6 +6,7 @@ import type {Mailer} from './adapters/mailer/types';
 import type {PushSenders} from './adapters/pushSender/types';
 import type {ReceiptVerifiers} from './adapters/receiptVerifier/types';
 import type {RelyingParty} from './adapters/relyingParty/types';
+import type {RecapRenderer} from './adapters/recapRenderer/types';
 import type {Transcriber} from './adapters/transcriber/types';
 import type {Config} from './config';
 import type {Database} from './db/database';
@@ -22,4 +23,5 @@ export type Dependencies = InferenceAdapters & {
   receiptVerifiers: ReceiptVerifiers;
   relyingParty: RelyingParty | null;
   transcriber: Transcriber | null;
+  recapRenderer: RecapRenderer | null;
 };

@@ -2,6 +2,7 @@ import {createDiskFileStorage} from './adapters/fileStorage/diskFileStorage';
 import {createS3FileStorage} from './adapters/fileStorage/s3FileStorage';
 import {createInferenceAdapters} from './adapters/inference/inferenceAdapters';
 import {createSmtpMailer} from './adapters/mailer/smtpMailer';
+import {createFfmpegRecapRenderer} from './adapters/recapRenderer/ffmpegRecapRenderer';
 import {createWhisperTranscriber} from './adapters/transcriber/whisperTranscriber';
 import type {Config} from './config';
 import {createDatabase} from './db/database';
@@ -30,6 +31,9 @@ export function createProductionDependencies(config: Config): Dependencies {
     ...createPlatformAdapters(config),
     mailer: createSmtpMailer({url: config.SMTP_URL, from: config.MAIL_FROM}),
     ...createInferenceAdapters(config),
+    recapRenderer: config.RECAP_FONT_PATH
+      ? createFfmpegRecapRenderer(config.RECAP_FONT_PATH)
+      : null,
     transcriber: config.TRANSCRIPTION_URL
       ? createWhisperTranscriber({
           url: config.TRANSCRIPTION_URL,

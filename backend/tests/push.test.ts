@@ -143,3 +143,11 @@ it.each(['', 'a/b', 'a\0'])('refuses token=%j', async token => {
     createErrorMatcher(400, 'validation_failed', {field: 'token'}),
   );
 });
+
+it('notifies the addressee of a friend request', async () => {
+  await sendRequest(await createTestUser(), 'POST', '/friendships', {
+    addresseeId: user.id,
+  });
+
+  await expect.poll(listEvents).toEqual([FRIEND_REQUEST]);
+});

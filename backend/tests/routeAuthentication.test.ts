@@ -10,7 +10,7 @@ const PUBLIC_URL_PATTERNS = [
   /^\/auth\/passkey\/assert\/(options|verify)$/,
   /^\/\.well-known\//,
   /^\/legal\//,
-  /^\/billing\/notifications\//,
+  /^\/billing\/apple\/notifications$/,
 ];
 
 setUpTestServer({hasWorker: false});

@@ -23,6 +23,7 @@ export const DEV_ENVIRONMENT = {
   OPERATOR_NAME: 'The Moonwake team',
   OPERATOR_EMAIL: 'hello@moonwake.test',
   RATE_LIMIT_SIGN_INS_PER_IP: '1000000',
+  RATE_LIMIT_FRIEND_REQUESTS_PER_USER: '1000',
 };
 
 export function readEnvironment(): Environment {

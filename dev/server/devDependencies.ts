@@ -22,6 +22,8 @@ export function createDevDependencies(
     safetyChecker: production.safetyChecker ?? fakes.safety,
     themeExtractor: production.themeExtractor ?? fakes.theme,
     dreamAnalyzer: production.dreamAnalyzer ?? fakes.coach,
+    recapScriptGenerator: production.recapScriptGenerator ?? fakes.recap,
+    recapRenderer: production.recapRenderer ?? fakes.recap,
     imageGenerator: production.imageGenerator ?? fakes.image,
     faceInserter: production.faceInserter ?? fakes.face,
     videoGenerator: production.videoGenerator ?? fakes.video,

@@ -1,6 +1,5 @@
 import {ApiError} from '@moonwake/backend/apiError';
 import type {Dependencies} from '@moonwake/backend/dependencies';
-import {runJob} from '@moonwake/backend/jobs/startWorker';
 import type {App} from '@moonwake/backend/routes/types';
 import {codeRequestSchema} from '@moonwake/contracts/auth';
 import {idParamsSchema} from '@moonwake/contracts/identifiers';
@@ -8,6 +7,7 @@ import {z} from 'zod';
 
 import type {Fakes} from './fakes/createFakes';
 import {FAKE_MODES} from './fakes/fakeControl';
+import {runScheduledJob, SCHEDULED_JOB_NAMES} from './runScheduledJob';
 import {TEST_LOGINS} from './testLogins';
 import {applyUserSettings, userSettingsSchema} from './userSettings';
 
@@ -81,17 +81,13 @@ export function registerDevRoutes(
     {
       schema: {
         params: z.object({
-          name: z.enum([
-            'purge-deleted-data',
-            'refresh-subscriptions',
-            'rebuild-map-stats',
-          ]),
+          name: z.enum(SCHEDULED_JOB_NAMES),
         }),
       },
     },
     async ({ip, params}, reply) => {
       assertLoopbackClient(ip);
-      await runJob(dependencies, params.name, {});
+      await runScheduledJob(dependencies, params.name);
       return reply.status(204).send();
     },
   );

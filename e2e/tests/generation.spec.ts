@@ -22,7 +22,8 @@ test('the last free image succeeds, and the next request opens the limit sheet',
   await getButton(page, 'Generate image').click();
 
   await expect(getText(page, 'You’ve used all 20 images')).toBeVisible();
-  await expect(getButton(page, 'See plans')).toBeVisible();
+  await getButton(page, 'See plans').click();
+  await expect(getButton(page, 'Continue with Premium')).toBeVisible();
   expect((await api.listDreams(session))[0].media).toHaveLength(1);
 });
 
@@ -57,6 +58,8 @@ test('video prompts a premium user to upgrade', async ({page, api}) => {
   await getButton(page, 'Generate video').click();
 
   await expect(getText(page, 'Upgrade to Ultra for video')).toBeVisible();
+  await getButton(page, 'See plans').click();
+  await expect(getButton(page, 'Continue with Ultra')).toBeVisible();
 });
 
 test('video shows the limit to an ultra user who has made two', async ({

@@ -39,6 +39,11 @@ export function formatShortDate(isoDate: string, now = new Date()): string {
   return formatWithOptionalYear(isoDate, 'EEE d MMM', now);
 }
 
+/** For example "January 2027". It takes `YYYY-MM` or `YYYY-MM-DD`. */
+export function formatMonth(isoMonth: string): string {
+  return format(parseIsoDate(isoMonth), 'MMMM yyyy');
+}
+
 /** For example "Tuesday 5 January". */
 export function formatLongDate(isoDate: string, now = new Date()): string {
   return formatWithOptionalYear(isoDate, 'EEEE d MMMM', now);

@@ -4,8 +4,13 @@ import type {Logger} from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-export type Database = NodePgDatabase & {$client: Pool};
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+export const COLUMN_CASING = 'snake_case';
+
+/** `transaction` is omitted in favour of `runTransaction`. */
+export type Database = Omit<NodePgDatabase, 'transaction'> & {$client: Pool};
+export type Transaction = Parameters<
+  Parameters<NodePgDatabase['transaction']>[0]
+>[0];
 export type QueryExecutor = Database | Transaction;
 
 export function createDatabase(
@@ -23,5 +28,5 @@ export function createDatabase(
   };
   pool.on('error', logConnectionError);
   pool.on('connect', client => client.on('error', logConnectionError));
-  return drizzle({client: pool, casing: 'snake_case'});
+  return drizzle({client: pool, casing: COLUMN_CASING});
 }

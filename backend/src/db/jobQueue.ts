@@ -16,6 +16,9 @@ export type JobPayloads = {
   'refresh-subscriptions': object;
   'send-push': {userId: string; pushTokenId: string; event: PushEvent};
   'rebuild-map-stats': object;
+  /** graphile-worker adds `_cron` to a scheduled run. */
+  'build-recaps': {_cron?: {ts: string}};
+  'render-recap': {mediaId: string};
 };
 
 export type JobName = keyof JobPayloads;

@@ -1,4 +1,5 @@
 import {fileURLToPath} from 'node:url';
+import {drizzle} from 'drizzle-orm/node-postgres';
 import {migrate} from 'drizzle-orm/node-postgres/migrator';
 import {runMigrations} from 'graphile-worker';
 import type {Logger} from 'pino';
@@ -18,5 +19,7 @@ export async function migrateDatabase(
     pgPool: database.$client,
     logger: createJobQueueLogger(logger),
   });
-  await migrate(database, {migrationsFolder: MIGRATIONS_DIRECTORY});
+  await migrate(drizzle({client: database.$client}), {
+    migrationsFolder: MIGRATIONS_DIRECTORY,
+  });
 }

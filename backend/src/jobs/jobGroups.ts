@@ -10,6 +10,8 @@ import {expireJobs} from '../services/generation/expireJobs';
 import {purgeDeletedData} from '../services/maintenance/purgeDeletedData';
 import {deleteFiles} from '../services/media/deleteMedia';
 import {runMediaJob} from '../services/media/runMediaJob';
+import {buildRecaps} from '../services/recaps/recaps';
+import {runRecapJob} from '../services/recaps/runRecapJob';
 import {runTranscription} from '../services/transcriptions/runTranscription';
 
 type JobHandlers = {
@@ -33,10 +35,15 @@ export const JOB_HANDLERS: JobHandlers = {
   'purge-deleted-data': purgeDeletedData,
   'refresh-subscriptions': refreshSubscriptions,
   'send-push': deliverPush,
+  'build-recaps': buildRecaps,
+  'render-recap': runRecapJob,
   'rebuild-map-stats': rebuildMapStats,
 };
 
-/** Each group has its own concurrency, so no group can delay another. */
+/**
+ * Each group has its own concurrency, so no group can delay another. Each also
+ * holds one connection of the pool.
+ */
 export function getJobGroups(config: Config): JobGroup[] {
   return [
     {
@@ -50,25 +57,26 @@ export function getJobGroups(config: Config): JobGroup[] {
     {jobNames: ['generate-image'], concurrency: config.IMAGE_CONCURRENCY},
     {jobNames: ['generate-video'], concurrency: config.VIDEO_CONCURRENCY},
     {
-      jobNames: ['purge-deleted-data', 'expire-jobs', 'delete-files'],
+      jobNames: ['build-recaps', 'render-recap'],
       concurrency: 1,
+      // By 18:00 UTC on the 1st, the month's last night has ended in every time zone.
+      crontab: ['0 18 1 * * build-recaps ?fill=90d'],
+    },
+    {
+      jobNames: [
+        'send-push',
+        'delete-files',
+        'expire-jobs',
+        'rebuild-map-stats',
+        'refresh-subscriptions',
+        'purge-deleted-data',
+      ],
+      concurrency: 5,
       crontab: [
-        '30 * * * * purge-deleted-data ?jobKey=purge-deleted-data',
         '* * * * * expire-jobs ?jobKey=expire-jobs',
-      ],
-    },
-    {
-      jobNames: ['send-push', 'refresh-subscriptions'],
-      concurrency: 4,
-      crontab: [
-        '15 * * * * refresh-subscriptions ?jobKey=refresh-subscriptions',
-      ],
-    },
-    {
-      jobNames: ['rebuild-map-stats'],
-      concurrency: 1,
-      crontab: [
         '0 * * * * rebuild-map-stats ?fill=1h&jobKey=rebuild-map-stats',
+        '15 * * * * refresh-subscriptions ?jobKey=refresh-subscriptions',
+        '30 * * * * purge-deleted-data ?jobKey=purge-deleted-data',
       ],
     },
   ];

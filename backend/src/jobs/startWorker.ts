@@ -43,6 +43,8 @@ export async function startWorker(dependencies: Dependencies): Promise<Worker> {
         pgPool: database.$client,
         logger: createJobQueueLogger(logger),
         noHandleSignals: true,
+        // Only in batch mode is a job's result retried after a dropped connection.
+        preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
         events,
         concurrency,
         crontab: crontab.join('\n'),

@@ -16,6 +16,7 @@ import {
   requestFriendship,
 } from '../services/friends/friendships';
 import {searchUsers} from '../services/friends/publicUsers';
+import {consumeRateLimit} from '../services/rateLimits/rateLimits';
 import type {App} from './types';
 
 export function registerFriendRoutes(
@@ -57,6 +58,11 @@ export function registerFriendRoutes(
       },
     },
     async ({user, body}, reply) => {
+      await consumeRateLimit(
+        dependencies,
+        'RATE_LIMIT_FRIEND_REQUESTS_PER_USER',
+        user.id,
+      );
       const {friendship, isCreated} = await requestFriendship(
         dependencies,
         user.id,

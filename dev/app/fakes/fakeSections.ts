@@ -1,7 +1,6 @@
-import {z} from 'zod';
-
 import type {Adapters} from '@/adapters/types';
 import {createApiClient} from '@/services/apiClient';
+import {fetchRecaps} from '@/services/recapApi';
 import {readStoredSession} from '@/store/storedSession';
 
 import type {DevSection} from '../DevPanel';
@@ -34,10 +33,7 @@ async function fetchNewestRecapId({
 }: Adapters): Promise<string> {
   const session = await readStoredSession(secureStorage);
   const client = createApiClient({baseUrl: apiBaseUrl, token: session?.token});
-  const {items} = await client.sendRequest(
-    {url: '/recaps'},
-    z.object({items: z.array(z.object({id: z.string()}))}),
-  );
+  const items = await fetchRecaps(client);
   if (!items[0]) {
     throw new Error('GET /recaps returned no items. Sign in as Ultra.');
   }

@@ -14,11 +14,13 @@ import {
   createFakeSafetyChecker,
   createFakeThemeExtractor,
 } from './fakeTextModels';
+import {createFakeRecap, type FakeRecap} from './fakeRecap';
 import {createFakeTranscriber, type FakeTranscriber} from './fakeTranscriber';
 
 /** The keys are the names that `PUT /dev/fakes/:name` accepts. */
 export type Fakes = {
   mail: FakeMailer;
+  recap: FakeRecap;
   push: FakePushSender;
   transcription: FakeTranscriber;
   safety: ReturnType<typeof createFakeSafetyChecker>;
@@ -36,6 +38,7 @@ export function createFakes(options: {
   return {
     mail: createFakeMailer(options.onCodeSent),
     push: createFakePushSender(),
+    recap: createFakeRecap(options.delayMs),
     transcription: createFakeTranscriber(options.delayMs),
     safety: createFakeSafetyChecker(),
     theme: createFakeThemeExtractor(),

@@ -1,7 +1,9 @@
 import {randomUUID} from 'node:crypto';
+import type {DreamRow} from '@moonwake/backend/db/tables/dreams';
 import {users} from '@moonwake/backend/db/tables/users';
 import type {Dependencies} from '@moonwake/backend/dependencies';
 import {createDream} from '@moonwake/backend/services/dreams/createDream';
+import {buildRecaps} from '@moonwake/backend/services/recaps/recaps';
 import {foldText} from '@moonwake/contracts/text';
 import {lightFormat} from 'date-fns/lightFormat';
 import {subDays} from 'date-fns/subDays';
@@ -10,6 +12,8 @@ import {TEST_LOGINS} from '../testLogins';
 import {SAMPLE_DREAMS, type SampleDream} from './sampleDreams';
 import {seedCommunity} from './seedCommunity';
 import {seedDreamMedia} from './seedDreamMedia';
+
+const ILLUSTRATED_POST_COUNT = 28;
 
 async function seedDream(
   dependencies: Dependencies,
@@ -34,6 +38,26 @@ async function seedDream(
   }
 }
 
+/** Illustrates the newest posts, leaving every fourth as text only. */
+async function seedPostMedia(
+  dependencies: Dependencies,
+  posts: DreamRow[],
+): Promise<void> {
+  const illustratedPosts = posts
+    .slice(0, ILLUSTRATED_POST_COUNT)
+    .filter((_, index) => index % 4 !== 3);
+  await Promise.all(
+    illustratedPosts.map((post, index) =>
+      seedDreamMedia(
+        dependencies,
+        post,
+        index % 9 === 4 ? 'video' : 'image',
+        index % 2 === 0 ? 'fairytale' : 'photoreal',
+      ),
+    ),
+  );
+}
+
 /** Creates the test logins that do not exist yet and leaves the others unchanged. */
 export async function seedDatabase(dependencies: Dependencies): Promise<void> {
   const createdUsers = await dependencies.database
@@ -51,5 +75,6 @@ export async function seedDatabase(dependencies: Dependencies): Promise<void> {
       await seedDream(dependencies, user.id, sampleDream);
     }
   }
-  await seedCommunity(dependencies);
+  await seedPostMedia(dependencies, await seedCommunity(dependencies));
+  await buildRecaps(dependencies, {});
 }

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import IconButton from '@/components/common/IconButton';
 import Text from '@/components/common/Text';
 import type {DreamCalendar} from '@/hooks/journal/useDreamCalendar';
-import {parseIsoDate} from '@/utils/dates';
+import {formatMonth, parseIsoDate} from '@/utils/dates';
 import {isInSameMonth} from '@/utils/monthGrid';
 
 export const MONTH_HEADER_HEIGHT = 88;
@@ -28,7 +28,7 @@ export default function MonthHeader({calendar}: Props): ReactElement {
           adjustsFontSizeToFit
           className="flex-1"
         >
-          {format(parseIsoDate(selectedDate), 'MMMM yyyy')}
+          {formatMonth(selectedDate)}
         </Text>
         <IconButton
           icon="chevron-back"

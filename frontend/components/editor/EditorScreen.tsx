@@ -9,6 +9,7 @@ import RecordButton from '@/components/recording/RecordButton';
 import RecorderNoticeCard from '@/components/recording/RecorderNoticeCard';
 import RecordingList from '@/components/recording/RecordingList';
 import RecordingPanel from '@/components/recording/RecordingPanel';
+import SharedEditLine from '@/components/sharing/SharedEditLine';
 import {useDreamEditor} from '@/hooks/editor/useDreamEditor';
 import {useRecorder} from '@/hooks/editor/useRecorder';
 import type {DreamRecord} from '@/sync/record/types';
@@ -63,6 +64,7 @@ export default function EditorScreen({record}: Props): ReactElement {
         >
           <PageTitle title={title} />
           {isNewDream && editor.isRestoredDraft && <RestoredDraftLine />}
+          <SharedEditLine record={record} />
           <RecordNoticeCard record={record} />
           {recorder.notice && (
             <RecorderNoticeCard

@@ -3,59 +3,71 @@ import {useIsFocused} from 'expo-router';
 import {useState, type ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 
-import Icon from '@/components/common/Icon';
-import StoredImage from '@/components/common/StoredImage';
 import Touchable from '@/components/common/Touchable';
+import MediaThumbnail from '@/components/media/MediaThumbnail';
+import MediaViewer from '@/components/media/MediaViewer';
+import {describeMediaItem} from '@/utils/mediaItems';
 
 import PostMedia from './PostMedia';
 
-/** In `full` mode a video has sound, so it starts only when its thumbnail is pressed. */
-type Props = {media: MediaItem[]; mode: 'preview' | 'full'};
+const THUMBNAIL_SIZE = 56;
 
-export default function PostGallery({media, mode}: Props): ReactElement | null {
+type Props = {media: MediaItem[]};
+
+export default function PostGallery({media}: Props): ReactElement | null {
   const isFocused = useIsFocused();
-  const [pressedId, setPressedId] = useState<string | null>(null);
-  const selectedItem = media.find(({id}) => id === pressedId) ?? media[0];
-  if (!selectedItem) {
+  const [viewedId, setViewedId] = useState<string | null>(null);
+  const [firstItem, ...otherItems] = media;
+  if (!firstItem) {
     return null;
   }
-  const hasThumbnails =
-    media.length > 1 || (mode === 'full' && selectedItem.kind === 'video');
+
+  function renderViewerButton(
+    item: MediaItem,
+    content: ReactElement,
+  ): ReactElement {
+    return (
+      <Touchable
+        key={item.id}
+        aria-label={`${describeMediaItem(item)}, open full screen`}
+        onPress={() => setViewedId(item.id)}
+      >
+        <View className="pointer-events-none overflow-hidden rounded-card">
+          {content}
+        </View>
+      </Touchable>
+    );
+  }
+
   return (
     <View className="gap-2">
-      <View className="overflow-hidden rounded-card">
+      {renderViewerButton(
+        firstItem,
         <PostMedia
-          item={selectedItem}
-          mode={mode}
-          isPlaying={
-            isFocused && (mode === 'preview' || selectedItem.id === pressedId)
-          }
-        />
-      </View>
-      {hasThumbnails && (
+          item={firstItem}
+          isPlaying={isFocused && viewedId === null}
+        />,
+      )}
+      {otherItems.length > 0 && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={{gap: 8}}
         >
-          {media.map(({id, kind, storageKey}, index) => (
-            <Touchable
-              key={id}
-              aria-label={`${kind === 'video' ? 'Play video' : 'Show image'} ${index + 1} of ${media.length}`}
-              className={`h-14 w-14 items-center justify-center overflow-hidden rounded-xl border-2 ${id === selectedItem.id ? 'border-primary' : 'border-outlineVariant'}`}
-              onPress={() => setPressedId(id)}
-            >
-              {storageKey !== null && (
-                <StoredImage storageKey={storageKey} size="thumbnail" />
-              )}
-              {kind === 'video' && (
-                <View className="rounded-full bg-surface p-1.5">
-                  <Icon name="play" size={14} />
-                </View>
-              )}
-            </Touchable>
-          ))}
+          {otherItems.map(item =>
+            renderViewerButton(
+              item,
+              <MediaThumbnail item={item} size={THUMBNAIL_SIZE} />,
+            ),
+          )}
         </ScrollView>
+      )}
+      {viewedId !== null && (
+        <MediaViewer
+          media={media}
+          initialId={viewedId}
+          onDismiss={() => setViewedId(null)}
+        />
       )}
     </View>
   );

@@ -9,15 +9,14 @@ import Chip from '@/components/common/Chip';
 type Props = {
   item: MediaItem;
   size?: 'thumbnail';
-  /** `full` shows the item uncropped, and a video with its controls. */
-  mode?: 'preview' | 'full';
+
   isPlaying: boolean;
 };
 
 export default function PostMedia({
   item: {kind, storageKey},
   size,
-  mode = 'preview',
+
   isPlaying,
 }: Props): ReactElement | null {
   if (storageKey === null) {
@@ -28,7 +27,7 @@ export default function PostMedia({
       {kind === 'video' ? (
         <StoredVideo
           storageKey={storageKey}
-          mode={mode}
+          mode="preview"
           isPlaying={isPlaying}
         />
       ) : (
@@ -36,7 +35,6 @@ export default function PostMedia({
           storageKey={storageKey}
           size={size}
           label="Illustration of the dream"
-          contentFit={mode === 'full' ? 'contain' : 'cover'}
         />
       )}
       {kind === 'video' && !isPlaying && (

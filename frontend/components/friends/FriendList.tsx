@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import EmptyState from '@/components/common/EmptyState';
 import RemoteList from '@/components/common/RemoteList';
 import Text from '@/components/common/Text';
+import PushPermissionPrompt from '@/components/push/PushPermissionPrompt';
 import {
   isReceivedRequest,
   useFriendships,
@@ -50,6 +51,9 @@ export default function FriendList(): ReactElement {
       keyExtractor={row => (typeof row === 'string' ? row : row.id)}
       getItemType={row => typeof row}
       onRefresh={refetch}
+      ListFooterComponent={
+        <PushPermissionPrompt message="We can tell you when someone sends you a friend request." />
+      }
       renderItem={({item}) =>
         typeof item === 'string' ? (
           <Text role="heading" variant="heading" className="px-1 py-2">

@@ -14,7 +14,9 @@ export default function QuotaSheet({refusal, onDismiss}: Props): ReactElement {
 
   function handleOpenPlans(): void {
     onDismiss();
-    router.navigate('/plans');
+    router.navigate(
+      refusal.quota === 'videos' ? '/plans?tier=ultra' : '/plans',
+    );
   }
 
   return (

@@ -46,7 +46,7 @@ export default function ReportedPostCard({post}: Props): ReactElement {
           .map(reason => `• ${collapseWhitespace(reason)}`)
           .join('\n')}
       />
-      <PostGallery media={post.media} mode="full" />
+      <PostGallery media={post.media} />
       <PostContent post={post} titleVariant="heading" />
       <View className="flex-row gap-2.5">
         <View className="flex-1">

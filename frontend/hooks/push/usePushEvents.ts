@@ -4,6 +4,8 @@ import {useEffect, useEffectEvent, useRef} from 'react';
 
 import type {PushListener} from '@/adapters/push/types';
 
+import {RELATIONSHIPS_QUERY_KEY} from '../friends/useRelationships';
+import {RECAPS_QUERY_KEY} from '../recaps/useRecaps';
 import {useAccount} from '../useAccount';
 import {useRuntime} from '../useRuntime';
 import {useSnackbar} from '../useSnackbar';
@@ -24,7 +26,10 @@ export function usePushEvents(): void {
 
   const handleDelivery = useEffectEvent<PushListener>(({event, isTapped}) => {
     void queryClient.invalidateQueries({
-      queryKey: [event.type === 'recap_ready' ? 'recaps' : 'relationships'],
+      queryKey:
+        event.type === 'recap_ready'
+          ? RECAPS_QUERY_KEY
+          : RELATIONSHIPS_QUERY_KEY,
     });
     if (!isTapped) {
       if (!isEditorOpen) {

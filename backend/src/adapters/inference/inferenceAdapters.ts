@@ -2,6 +2,7 @@ import type {Config} from '../../config';
 import {createDreamAnalyzer} from './dreamAnalyzer';
 import {createFaceInserter, createImageGenerator} from './imageClient';
 import type {InferenceEndpoint} from './inferenceClient';
+import {createRecapScriptGenerator} from './recapScriptGenerator';
 import {createSafetyChecker} from './safetyChecker';
 import {createThemeExtractor} from './themeExtractor';
 import type {InferenceAdapters} from './types';
@@ -31,6 +32,7 @@ export function createInferenceAdapters(config: Config): InferenceAdapters {
     safetyChecker: text && createSafetyChecker(text),
     themeExtractor: text && createThemeExtractor(text),
     dreamAnalyzer: text && createDreamAnalyzer(text),
+    recapScriptGenerator: text && createRecapScriptGenerator(text),
     imageGenerator: image && createImageGenerator(image),
     faceInserter: face && createFaceInserter(face),
     videoGenerator: video && createVideoGenerator(video),

@@ -18,6 +18,11 @@ export type DreamAnalyzer = {
   ) => Promise<AnalysisContent>;
 };
 
+export type RecapScriptGenerator = {
+  /** Resolves to one caption for each text. In order, they form one story. */
+  generateCaptions: (dreamTexts: string[]) => Promise<string[]>;
+};
+
 export type ImageGenerator = {
   /** Resolves to unvalidated bytes. Pass them to `encodeGeneratedImage`. */
   generateImage: (prompt: string, signal?: AbortSignal) => Promise<Buffer>;
@@ -31,7 +36,7 @@ export type FaceInserter = {
   ) => Promise<Buffer>;
 };
 
-/** `clip` is an H.264 MP4, and `poster` is its first frame. */
+/** `clip` is an H.264 MP4, and `poster` is an early frame of it. */
 export type GeneratedVideo = {clip: Buffer; poster: Buffer};
 
 export type VideoGenerator = {
@@ -46,6 +51,7 @@ export type InferenceAdapters = {
   safetyChecker: SafetyChecker | null;
   themeExtractor: ThemeExtractor | null;
   dreamAnalyzer: DreamAnalyzer | null;
+  recapScriptGenerator: RecapScriptGenerator | null;
   imageGenerator: ImageGenerator | null;
   faceInserter: FaceInserter | null;
   videoGenerator: VideoGenerator | null;

@@ -1,6 +1,7 @@
 import {eq, isNotNull} from 'drizzle-orm';
 
 import type {Transaction} from '../../db/database';
+import {runTransaction} from '../../db/transaction';
 import {enqueueJob} from '../../db/jobQueue';
 import {sessions} from '../../db/tables/auth';
 import {purchases} from '../../db/tables/billing';
@@ -54,7 +55,7 @@ function purgeAccount(
   {database, fileStorage}: Dependencies,
   userId: string,
 ): Promise<void> {
-  return database.transaction(async transaction => {
+  return runTransaction(database, async transaction => {
     // Unlike `withUserLock`, this lock also waits for an upload in progress.
     await transaction
       .select({id: users.id})

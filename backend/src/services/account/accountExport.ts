@@ -2,6 +2,7 @@ import type {AccountExport} from '@moonwake/contracts/accountExport';
 import {eq, getTableColumns, or} from 'drizzle-orm';
 
 import type {Transaction} from '../../db/database';
+import {runTransaction} from '../../db/transaction';
 import {purchases} from '../../db/tables/billing';
 import {dreams} from '../../db/tables/dreams';
 import {analyses, mediaItems, usageMonths} from '../../db/tables/generation';
@@ -96,7 +97,8 @@ export function exportAccount(
   user: UserRow,
 ): Promise<AccountExport> {
   const now = getCurrentTime();
-  return database.transaction(
+  return runTransaction(
+    database,
     async transaction => {
       const accountExport: AccountExport = {
         formatVersion: FORMAT_VERSION,

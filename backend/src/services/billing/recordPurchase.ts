@@ -1,6 +1,7 @@
-import {and, desc, eq, isNull, sql} from 'drizzle-orm';
+import {and, desc, eq, isNull} from 'drizzle-orm';
 
 import type {VerifiedPurchase} from '../../adapters/receiptVerifier/types';
+import {withAdvisoryLock} from '../../db/advisoryLock';
 import type {Transaction} from '../../db/database';
 import {purchases, type PurchaseRow} from '../../db/tables/billing';
 import {users} from '../../db/tables/users';
@@ -8,14 +9,10 @@ import type {Dependencies} from '../../dependencies';
 import {updateUserTier} from './entitlements';
 
 /** Returns the subscription's purchases, newest first. */
-async function lockSubscription(
+function listSubscriptionPurchases(
   transaction: Transaction,
   subscriptionId: string,
 ): Promise<PurchaseRow[]> {
-  // An advisory lock, because the first purchase has no row to lock.
-  await transaction.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${subscriptionId}, 0))`,
-  );
   return transaction
     .select()
     .from(purchases)
@@ -65,9 +62,15 @@ export async function recordPurchase(
   purchase: VerifiedPurchase,
   claimantId: string | null,
 ): Promise<string | null> {
-  const {ownerId, previousOwnerIds} = await dependencies.database.transaction(
+  // An advisory lock, because the first purchase has no row to lock.
+  const {ownerId, previousOwnerIds} = await withAdvisoryLock(
+    dependencies.database,
+    purchase.subscriptionId,
     async transaction => {
-      const rows = await lockSubscription(transaction, purchase.subscriptionId);
+      const rows = await listSubscriptionPurchases(
+        transaction,
+        purchase.subscriptionId,
+      );
       const storedRow = rows.find(({id}) => id === purchase.id);
       const ownerIds = rows.map(row => row.userId).filter(id => id !== null);
       const userId =

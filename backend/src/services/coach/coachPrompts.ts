@@ -4,6 +4,7 @@ import {MAX_RATING} from '@moonwake/contracts/limits';
 import type {DreamRow} from '../../db/tables/dreams';
 import {condenseText} from '../dreams/condenseText';
 import {joinDreamText} from '../dreams/dreamText';
+import {sampleEvenly} from '../dreams/sampleEvenly';
 
 const MAX_EXCERPT_COUNT = 24;
 const MAX_TOTAL_EXCERPT_LENGTH = 5000;
@@ -28,24 +29,13 @@ function describeThemeCounts(dreams: DreamRow[]): string {
     .join(', ');
 }
 
-/** Returns evenly spaced dreams that include the first and the last. */
-function sampleDreams(dreams: DreamRow[]): DreamRow[] {
-  const step = (dreams.length - 1) / (MAX_EXCERPT_COUNT - 1);
-  const sampledIndexes = new Set(
-    Array.from({length: MAX_EXCERPT_COUNT}, (_, index) =>
-      Math.round(index * step),
-    ),
-  );
-  return dreams.filter((_, index) => sampledIndexes.has(index));
-}
-
 export function buildDreamPrompt(dream: DreamRow): string {
   return describeDream(dream, joinDreamText(dream));
 }
 
 /** `dreams` is oldest first. The result is under 7,500 characters for any count. */
 export function buildHistoryPrompt(dreams: DreamRow[]): string {
-  const sampledDreams = sampleDreams(dreams);
+  const sampledDreams = sampleEvenly(dreams, MAX_EXCERPT_COUNT);
   const excerptLength = Math.floor(
     MAX_TOTAL_EXCERPT_LENGTH / sampledDreams.length,
   );

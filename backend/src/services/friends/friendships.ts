@@ -7,6 +7,7 @@ import {getOnlyRow} from '../../db/queries';
 import {friendships, type FriendshipRow} from '../../db/tables/social';
 import {users} from '../../db/tables/users';
 import type {Dependencies} from '../../dependencies';
+import {enqueuePush} from '../push/pushDelivery';
 import {getPublicUser, PUBLIC_USER_COLUMNS} from './publicUsers';
 import {
   isFriendshipBetween,
@@ -114,6 +115,7 @@ export async function requestFriendship(
         })
         .returning()
         .then(getOnlyRow);
+      await enqueuePush(transaction, addresseeId, {type: 'friend_request'});
       return {friendship: serializeFriendship(row, addressee), isCreated: true};
     },
   );

@@ -8,6 +8,7 @@ import type {UserRow} from '../../db/tables/users';
 import type {Dependencies} from '../../dependencies';
 import {chargeQuota} from '../quotas/quotaCharges';
 import {readUsage} from '../quotas/usage';
+import {consumeRateLimit} from '../rateLimits/rateLimits';
 import {withUserLock} from '../users/userLock';
 import {listActiveJobs} from './activeJobs';
 import {expireJobs} from './expireJobs';
@@ -83,6 +84,12 @@ export async function admitJob<Row>(
     return existingRow;
   }
 
+  // Refused and cancelled requests use no quota, so this bounds their cost.
+  await consumeRateLimit(
+    dependencies,
+    'RATE_LIMIT_GENERATIONS_PER_USER',
+    user.id,
+  );
   await assertTextAllowed(dependencies, request.prompt);
 
   return withUserLock(database, user.id, async transaction => {

@@ -19,7 +19,7 @@ export function createPrivacyPolicy({
       },
       {
         heading: 'How AI is used',
-        text: 'AI models on servers that we run read each saved dream to choose its themes. When you ask for an image, a video or the coach, they read that dream, or your last 90 days of dreams for a history analysis, and run a safety check. On Ultra they also turn the previous month’s dreams into a recap, which is always private.',
+        text: 'AI models on servers that we run read each saved dream to choose its themes. When you ask for an image, a video or the coach, they read that dream, or your last 90 days of dreams for a history analysis, and run a safety check. On Ultra they also turn the previous month’s dreams into a recap, which is always private. Deleting a dream deletes its images, videos and analyses, but does not change a history analysis or a recap that was already made.',
       },
       {
         heading: 'Your face photo',
@@ -27,7 +27,7 @@ export function createPrivacyPolicy({
       },
       {
         heading: 'What other people see',
-        text: 'Other users can find you by your display name. When you share a dream with friends or with everyone, they see your display name and the dream’s title, text, themes, images and videos, including images with your face. They never see your recordings, ratings, tags, coach analyses or e-mail address. You can make a dream private again at any time. Moderators see posts that have been reported, with the reasons given.',
+        text: 'Other users can find you by your display name, and see your country beside it. When you share a dream with friends or with everyone, they see your display name and the dream’s title, text, themes, images and videos, including images with your face. They never see your recordings, ratings, tags, coach analyses or e-mail address. You can make a dream private again at any time. Moderators see posts that have been reported, with the reasons given.',
       },
       {
         heading: 'The map',

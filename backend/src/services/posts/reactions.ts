@@ -2,6 +2,7 @@ import type {ReactionState} from '@moonwake/contracts/posts';
 import {and, eq} from 'drizzle-orm';
 
 import {dreams} from '../../db/tables/dreams';
+import {runTransaction} from '../../db/transaction';
 import {reactions} from '../../db/tables/social';
 import type {Dependencies} from '../../dependencies';
 import {getVisiblePost} from './posts';
@@ -12,7 +13,7 @@ export function setReaction(
   postId: string,
   hasReacted: boolean,
 ): Promise<ReactionState> {
-  return database.transaction(async transaction => {
+  return runTransaction(database, async transaction => {
     // Without this lock, a concurrent deletion would fail the insert's foreign key.
     await transaction
       .select({id: dreams.id})

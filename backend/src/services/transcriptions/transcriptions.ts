@@ -5,6 +5,7 @@ import type {
 import {eq} from 'drizzle-orm';
 
 import {ApiError, requireCapability} from '../../apiError';
+import {runTransaction} from '../../db/transaction';
 import type {Database} from '../../db/database';
 import {enqueueJob} from '../../db/jobQueue';
 import {transcriptions} from '../../db/tables/uploads';
@@ -69,7 +70,7 @@ export async function startTranscription(
     text: null,
     error: null,
   } as const;
-  await database.transaction(async transaction => {
+  await runTransaction(database, async transaction => {
     const {rowCount} = await transaction
       .insert(transcriptions)
       .values(row)

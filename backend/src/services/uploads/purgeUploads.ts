@@ -3,6 +3,7 @@ import {subHours} from 'date-fns/subHours';
 import {and, eq, lt, or} from 'drizzle-orm';
 
 import {uploads} from '../../db/tables/uploads';
+import {runTransaction} from '../../db/transaction';
 import type {Dependencies} from '../../dependencies';
 
 export const UPLOAD_RETENTION_DAYS = 7;
@@ -28,7 +29,7 @@ export async function purgeUnreferencedUploads({
     .where(isExpired);
 
   for (const {storageKey} of expiredUploads) {
-    await database.transaction(async transaction => {
+    await runTransaction(database, async transaction => {
       // Checked again under the row lock: a dream may have referenced it since.
       const {rowCount} = await transaction
         .delete(uploads)

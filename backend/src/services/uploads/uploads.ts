@@ -4,6 +4,7 @@ import type {UploadFields} from '@moonwake/contracts/upload';
 import {and, eq} from 'drizzle-orm';
 
 import {ApiError} from '../../apiError';
+import {runTransaction} from '../../db/transaction';
 import type {QueryExecutor} from '../../db/database';
 import {uploads, type UploadRow} from '../../db/tables/uploads';
 import type {Dependencies} from '../../dependencies';
@@ -24,7 +25,7 @@ export async function storeUpload(
   const storageKey = hash('sha256', `${userId}:${id}`);
 
   // The row commits only after the file is stored, so a row implies a file.
-  await database.transaction(async transaction => {
+  await runTransaction(database, async transaction => {
     const {rowCount} = await transaction
       .insert(uploads)
       .values({

@@ -1,6 +1,7 @@
 import {eq} from 'drizzle-orm';
 
 import type {Database, Transaction} from '../../db/database';
+import {runTransaction} from '../../db/transaction';
 import {users} from '../../db/tables/users';
 
 /**
@@ -13,7 +14,7 @@ export function withUserLock<Result>(
   userId: string,
   callback: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return database.transaction(async transaction => {
+  return runTransaction(database, async transaction => {
     await transaction
       .select({id: users.id})
       .from(users)

@@ -13,6 +13,7 @@ import ModerationRow from '@/components/moderation/ModerationRow';
 import FacePhotoRow from '@/components/face/FacePhotoRow';
 import ProfileHeader from '@/components/profile/ProfileHeader';
 import SignOutRow from '@/components/profile/SignOutRow';
+import RecapsRow from '@/components/recaps/RecapsRow';
 import {APPEARANCE_OPTIONS} from '@/constants/appearance';
 import {usePasskeyList} from '@/hooks/profile/usePasskeys';
 import {usePreferences} from '@/hooks/usePreferences';
@@ -28,13 +29,15 @@ export default function ProfileRoute(): ReactElement {
         <PlanCard />
         <View>
           <FriendsRow />
+          <RecapsRow />
           <ModerationRow />
+          <FacePhotoRow />
           <ListRow
             label="Name and country"
             onPress={() => router.navigate('/settings/name')}
           />
           <NotificationsRow />
-          <FacePhotoRow />
+
           <ListRow
             label="Appearance"
             value={

@@ -34,7 +34,7 @@ export default function PostDetailRoute(): ReactElement {
         )}
         {post && (
           <>
-            <PostGallery media={post.media} mode="preview" />
+            <PostGallery media={post.media} />
             <PostContent post={post} titleVariant="subtitle" />
           </>
         )}
