@@ -4,7 +4,7 @@ import {createProductionDependencies} from './productionDependencies';
 import {waitForShutdownSignal} from './shutdown';
 
 const dependencies = createProductionDependencies(parseConfig(process.env));
-const worker = await startWorker(dependencies);
+const worker = startWorker(dependencies);
 dependencies.logger.info('Worker started');
 
 await waitForShutdownSignal();

@@ -1,6 +1,6 @@
 import {expect, it} from 'vitest';
 
-import {runJob} from '../src/jobs/startWorker';
+import {runJob} from '../src/jobs/runJob';
 import {
   createUserWithDream,
   getBody,

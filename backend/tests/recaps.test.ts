@@ -1,6 +1,6 @@
 import {beforeEach, describe, expect, it, vi} from 'vitest';
 
-import {runJob} from '../src/jobs/startWorker';
+import {runJob} from '../src/jobs/runJob';
 import {
   configureTestUser,
   createTestDream,

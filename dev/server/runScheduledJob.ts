@@ -1,6 +1,6 @@
 import {setTimeout} from 'node:timers/promises';
 import type {Dependencies} from '@moonwake/backend/dependencies';
-import {runJob} from '@moonwake/backend/jobs/startWorker';
+import {runJob} from '@moonwake/backend/jobs/runJob';
 
 const POLL_INTERVAL_MS = 25;
 const TIMEOUT_MS = 120_000;

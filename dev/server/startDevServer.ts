@@ -40,7 +40,7 @@ export async function startDevServer(
     registerDevRoutes(rootScope, dependencies, fakes);
   });
   const address = await app.listen({host: config.HOST, port: config.PORT});
-  const worker = hasWorker ? await startWorker(dependencies) : null;
+  const worker = hasWorker ? startWorker(dependencies) : null;
 
   return {
     app,

@@ -41,11 +41,11 @@ async function unlockOrphanedJobs(
 /** Returns a function that stops the heartbeat. */
 export function startHeartbeat(
   {config, database, logger}: Dependencies,
-  poolIds: string[],
+  getPoolIds: () => string[],
 ): () => void {
   const intervalMs = config.WORKER_HEARTBEAT_INTERVAL_MS;
   const timer = setInterval(() => {
-    recordHeartbeat(database, poolIds)
+    recordHeartbeat(database, getPoolIds())
       .then(() =>
         unlockOrphanedJobs(database, intervalMs * MISSED_HEARTBEAT_LIMIT),
       )

@@ -21,7 +21,11 @@ type JobHandlers = {
   ) => Promise<void>;
 };
 
-type JobGroup = {jobNames: JobName[]; concurrency: number; crontab?: string[]};
+export type JobGroup = {
+  jobNames: JobName[];
+  concurrency: number;
+  crontab?: string[];
+};
 
 /** Delivery is at least once, so every handler is idempotent. */
 export const JOB_HANDLERS: JobHandlers = {

@@ -218,7 +218,7 @@ it('stays consistent through killed processes and dropped database connections',
   );
   expect(resources.length).toBeGreaterThan(10 * USER_COUNT);
   await expect
-    .poll(listUnfinishedJobs, {timeout: 150_000, interval: 500})
+    .poll(listUnfinishedJobs, {timeout: 90_000, interval: 500})
     .toEqual([]);
   expect(await listMissingPaths(cluster, resources)).toEqual([]);
   expect(await listUsageMismatches()).toEqual([]);

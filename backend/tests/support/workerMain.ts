@@ -7,7 +7,7 @@ import {createProductionDependencies} from '../../src/productionDependencies';
 
 const [transcript, delayMs] = process.argv.slice(2);
 
-await startWorker({
+startWorker({
   ...createProductionDependencies(parseConfig(process.env)),
   transcriber: {transcribeAudio: () => setTimeout(Number(delayMs), transcript)},
 });
