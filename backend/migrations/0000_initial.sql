@@ -77,6 +77,7 @@ CREATE TABLE "media_items" (
 	"user_id" uuid NOT NULL,
 	"dream_id" uuid,
 	"month" text,
+	"captions" jsonb,
 	"kind" text NOT NULL,
 	"style" text,
 	"status" text NOT NULL,

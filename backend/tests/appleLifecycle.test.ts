@@ -66,6 +66,15 @@ it('keeps a grace period when the app sends the receipt again', async () => {
   });
 });
 
+it('keeps the paid tier when a downgrade is reported before its period', async () => {
+  await submitTransaction({productId: 'ultra_monthly'});
+  setServerTime('2026-03-31T12:00Z');
+
+  await notifyTransaction(createPeriod('2026-04-01', '2026-05-01'));
+
+  expect(await getTier(user)).toBe('ultra');
+});
+
 it('ends the tier on a refund', async () => {
   await submitTransaction();
 

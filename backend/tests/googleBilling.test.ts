@@ -166,6 +166,18 @@ it('keeps a renewing plan until the poll after its expiry', async () => {
   expect(await getTier(user)).toBe('ultra');
 });
 
+it('keeps the outgoing plan until the poll after a deferred change', async () => {
+  subscription.lineItems.unshift({
+    productId: 'premium_monthly',
+    autoRenewingPlan: {autoRenewEnabled: true},
+  });
+  await submitToken();
+
+  setServerTime('2026-04-01T01:00Z');
+
+  expect(await getTier(user)).toBe('ultra');
+});
+
 it('finds a renewal by polling', async () => {
   setServerTime('2026-03-31T23:15Z');
   await submitToken();

@@ -180,6 +180,24 @@ it.each([
   },
 );
 
+it('deletes the image of a job whose thumbnail cannot be stored', async () => {
+  const expectedKeys = listStoredKeys();
+  const {fileStorage} = server.dependencies;
+  server.dependencies.fileStorage = {
+    ...fileStorage,
+    writeFile: (key, ...rest) =>
+      key.includes('thumbnail')
+        ? Promise.reject(new Error('Injected failure'))
+        : fileStorage.writeFile(key, ...rest),
+  };
+  await generateMedia(user, dream);
+
+  await queryRows('update graphile_worker._private_jobs set run_at = now()');
+  await waitForEmptyQueue();
+
+  expect(listStoredKeys().sort()).toEqual(expectedKeys.sort());
+});
+
 it.each(['dreams', 'media'])(
   'deletes the files after DELETE /%s/:id',
   async resource => {

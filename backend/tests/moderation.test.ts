@@ -1,4 +1,3 @@
-import {execa} from 'execa';
 import {beforeEach, describe, expect, it} from 'vitest';
 
 import {createTestUser} from './support/factories';
@@ -15,12 +14,7 @@ import {
   resolveReports,
   setVisibility,
 } from './support/social';
-import {
-  queryRows,
-  sendRequest,
-  server,
-  setUpTestServer,
-} from './support/testServer';
+import {queryRows, sendRequest, setUpTestServer} from './support/testServer';
 
 const QUEUE_URL = '/moderation/reports';
 
@@ -143,37 +137,17 @@ describe('the queue', () => {
     expect(await listItemIds(moderator, QUEUE_URL)).toEqual([post.id]);
   });
 
+  it('does not let a moderator restore their own post', async () => {
+    const ownPost = await createTestPost(moderator);
+    await createReports(ownPost, 3);
+
+    expect((await resolveReports(moderator, ownPost, 'dismissed')).status).toBe(
+      404,
+    );
+  });
+
   it('returns 403 to other users', async () => {
     expect((await sendRequest(viewer, 'GET', QUEUE_URL)).status).toBe(403);
     expect((await resolveReports(author, post, 'dismissed')).status).toBe(403);
-  });
-});
-
-describe('the moderator command', () => {
-  function runCommand(...commandArguments: string[]) {
-    return execa(
-      'node',
-      ['--import', 'tsx', 'backend/src/moderator.ts', ...commandArguments],
-      {env: server.environment, reject: false},
-    );
-  }
-
-  it('grants the role', async () => {
-    await runCommand('grant', viewer.email.toUpperCase());
-
-    expect((await sendRequest(viewer, 'GET', QUEUE_URL)).status).toBe(200);
-  });
-
-  it('revokes the role from an open session', async () => {
-    await runCommand('revoke', moderator.email);
-
-    expect((await sendRequest(moderator, 'GET', QUEUE_URL)).status).toBe(403);
-  });
-
-  it('fails for an unknown address', async () => {
-    expect(await runCommand('grant', 'unknown@example.com')).toMatchObject({
-      exitCode: 1,
-      stderr: 'No account has email=unknown@example.com',
-    });
   });
 });

@@ -52,7 +52,7 @@ async function buildRecaps() {
 
 const getRenderedScenes = () => renderRecap.mock.lastCall[0];
 const listSceneDates = () =>
-  getRenderedScenes().map(({caption}) => caption.slice(-10));
+  getRenderedScenes().map(({caption}) => /[\d-]{10}/.exec(caption)[0]);
 
 describe('the monthly run', () => {
   it("builds last month's recap for a top-tier user with three dreams", async () => {
@@ -127,6 +127,32 @@ describe('the scenes', () => {
     ]);
   });
 
+  it('never use a face image', async () => {
+    const generateImage = vi.spyOn(server.fakes.image, 'generateImage');
+    await insertReadyMedia(dreams[0], {kind: 'face_image'});
+
+    await buildRecaps();
+
+    expect(generateImage).toHaveBeenCalledTimes(3);
+  });
+
+  it('omit an image that still fails after 3 hours', async () => {
+    server.dependencies.imageGenerator = {
+      generateImage(prompt) {
+        setServerTime('2026-04-01T21:00:00Z');
+        return prompt.includes('2026-03-15')
+          ? Promise.reject(new Error('Injected failure'))
+          : server.fakes.image.generateImage(prompt);
+      },
+    };
+
+    await buildRecaps();
+
+    await expect
+      .poll(listRecaps)
+      .toMatchObject([{status: 'ready', captions: {length: 2}}]);
+  });
+
   it('get missing images without a charge', async () => {
     await buildRecaps();
 
@@ -145,7 +171,7 @@ describe('the scenes', () => {
 
   it.each([
     ['dream', /dream: The dream of 2026-03-15/],
-    ['caption', /^Then: The dream of 2026-03-15/],
+    ['caption', /^Then came “The dream of 2026-03-15/],
   ])('omit one refused %s', async (_subject, refusedPattern) => {
     server.dependencies.safetyChecker = {
       isTextAllowed: async text => !refusedPattern.test(text),

@@ -6,7 +6,10 @@ export const MIN_RECAP_DREAM_COUNT = 3;
 
 export const recapListSchema = z.object({
   items: z.array(
-    mediaItemSchema.extend({month: z.string().describe('`YYYY-MM`')}),
+    mediaItemSchema.extend({
+      month: z.string().describe('`YYYY-MM`'),
+      captions: z.array(z.string()),
+    }),
   ),
 });
 

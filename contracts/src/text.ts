@@ -4,6 +4,19 @@ import {z} from 'zod';
 // With the `u` flag, the range matches unpaired surrogates only.
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
 
+/** The characters that Unicode normalisation does not reduce to a base letter. */
+const FOLDED_CHARACTERS: Record<string, string> = {
+  ς: 'σ',
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  æ: 'ae',
+  œ: 'oe',
+  '’': "'",
+};
+
 /** Counts Unicode code points after trimming. Every length limit uses it. */
 export function countCharacters(text: string): number {
   return Array.from(text.trim()).length;
@@ -23,9 +36,10 @@ export function foldText(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
-    .replaceAll('ς', 'σ')
-    .replaceAll('ß', 'ss')
-    .replaceAll('’', "'");
+    .replace(
+      /[ςßøłđıæœ’]/g,
+      character => FOLDED_CHARACTERS[character] ?? character,
+    );
 }
 
 export function createTextSchema(

@@ -23,14 +23,31 @@ export type JobPayloads = {
 
 export type JobName = keyof JobPayloads;
 
+type JobOptions = {priority?: number; delaySeconds?: number; jobKey?: string};
+
 /** When `executor` is a transaction, the job exists only if it commits. */
 export async function enqueueJob<Name extends JobName>(
   executor: QueryExecutor,
   name: Name,
   payload: JobPayloads[Name],
-  {priority = 0} = {},
+  {priority = 0, delaySeconds = 0, jobKey}: JobOptions = {},
 ): Promise<void> {
   await executor.execute(
-    sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, priority => ${priority})`,
+    sql`
+    select graphile_worker.add_job(
+      ${name},
+      ${JSON.stringify(payload)}::json,
+      priority => ${priority},
+      run_at => now() + ${delaySeconds} * interval '1 second',
+      job_key => ${jobKey ?? null}
+    )
+  `,
   );
+}
+
+export async function cancelJob(
+  executor: QueryExecutor,
+  jobKey: string,
+): Promise<void> {
+  await executor.execute(sql`select graphile_worker.remove_job(${jobKey})`);
 }

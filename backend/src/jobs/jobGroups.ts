@@ -64,7 +64,8 @@ export function getJobGroups(config: Config): JobGroup[] {
       jobNames: ['build-recaps', 'render-recap'],
       concurrency: 1,
       // By 18:00 UTC on the 1st, the month's last night has ended in every time zone.
-      crontab: ['0 18 1 * * build-recaps ?fill=90d'],
+      // The two later runs add users whose renewal was reported late.
+      crontab: ['0 18 1-3 * * build-recaps ?fill=90d'],
     },
     {
       jobNames: [

@@ -58,8 +58,8 @@ export function registerModerationRoutes(
         response: {204: z.undefined()},
       },
     },
-    async ({params, body}, reply) => {
-      await resolveReports(dependencies, params.id, body.decision);
+    async ({user, params, body}, reply) => {
+      await resolveReports(dependencies, user.id, params.id, body.decision);
       return reply.status(204).send();
     },
   );

@@ -173,7 +173,8 @@ function listUnfinishedJobs() {
     select 'media' as kind, status from media_items where status in ('queued', 'running')
     union all select 'analysis', status from analyses where status in ('queued', 'running')
     union all select 'transcription', status from transcriptions where status in ('queued', 'running')
-    union all select task_identifier, 'locked_by=' || locked_by from graphile_worker.jobs`);
+    union all select task_identifier, 'locked_by=' || locked_by from graphile_worker.jobs
+      where task_identifier <> 'delete-files' or run_at <= now()`);
 }
 
 function listUsageMismatches() {

@@ -11,7 +11,10 @@ export function createFakeRecap(delayMs: number): FakeRecap {
   return {
     ...control,
     generateCaptions: async dreamTexts =>
-      dreamTexts.map(text => `Then: ${text}`),
+      dreamTexts.map(
+        (text, index) =>
+          `${index === 0 ? 'It began with' : 'Then came'} “${text.split('.')[0]}”.`,
+      ),
     async renderRecap() {
       await control.simulateCall();
       return loadPlaceholderVideo();

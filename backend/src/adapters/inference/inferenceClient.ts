@@ -18,9 +18,11 @@ export function createInferenceClient(
   endpoint: InferenceEndpoint,
   signal?: AbortSignal,
 ): AxiosInstance {
+  const timeoutMs = endpoint.timeoutMs ?? DEFAULT_TIMEOUT_MS;
   return axios.create({
-    signal,
-    timeout: endpoint.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+    timeout: timeoutMs,
+    // `timeout` does not end a response body that keeps arriving slowly.
+    signal: signal ?? AbortSignal.timeout(2 * timeoutMs),
     headers: endpoint.apiKey
       ? {Authorization: `Bearer ${endpoint.apiKey}`}
       : {},

@@ -37,11 +37,12 @@ export const subscriptionSchema = z.object({
   lineItems: z.array(lineItemSchema),
 });
 
-function getAccessEnd({
-  expiryTime,
-  autoRenewingPlan,
-}: z.infer<typeof lineItemSchema>): Date {
-  return autoRenewingPlan?.autoRenewEnabled
+/** In a deferred plan change, the item that renews is the incoming one. */
+function getAccessEnd(
+  expiryTime: Date,
+  lineItems: z.infer<typeof lineItemSchema>[],
+): Date {
+  return lineItems.some(item => item.autoRenewingPlan?.autoRenewEnabled)
     ? addHours(expiryTime, RENEWAL_TOLERANCE_HOURS)
     : expiryTime;
 }
@@ -75,7 +76,9 @@ export function convertSubscription(
       hasAccess && acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',
     purchasedAt: subscription.startTime ?? now,
     // An expiry of `now` keeps a pending purchase in the hourly poll.
-    expiresAt: isPending ? now : getAccessEnd(lineItem),
+    expiresAt: isPending
+      ? now
+      : getAccessEnd(lineItem.expiryTime, subscription.lineItems),
     graceEndsAt: null,
     reportedAt: now,
   };

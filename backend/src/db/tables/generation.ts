@@ -28,6 +28,8 @@ export const mediaItems = pgTable(
     /** Null for a recap, which has a `month` instead. */
     dreamId: uuid().references(() => dreams.id, {onDelete: 'cascade'}),
     month: text(),
+    /** A recap's story, one entry for each scene. */
+    captions: jsonb().$type<string[]>(),
     kind: text({enum: MEDIA_KINDS}).notNull(),
     style: text({enum: IMAGE_STYLES}),
     status: text({enum: JOB_STATUSES}).notNull(),

@@ -3,7 +3,19 @@ import {
   PLAN_TERMS,
   type Entitlement,
 } from '@moonwake/contracts/billing';
-import {and, desc, eq, gt, isNull, lt, notExists, or, sql} from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  gt,
+  isNull,
+  lt,
+  lte,
+  notExists,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 
 import type {QueryExecutor} from '../../db/database';
@@ -18,13 +30,16 @@ const accessEndsAt =
   );
 
 const successors = alias(purchases, 'successors');
-const isSuccessor = or(
-  eq(successors.replacedId, purchases.id),
-  and(
-    eq(successors.subscriptionId, purchases.subscriptionId),
-    gt(successors.purchasedAt, purchases.purchasedAt),
-  ),
-);
+/** Apple can report a renewal up to a day before its period starts. */
+const matchSuccessors = (now: Date): SQL | undefined =>
+  or(
+    eq(successors.replacedId, purchases.id),
+    and(
+      eq(successors.subscriptionId, purchases.subscriptionId),
+      gt(successors.purchasedAt, purchases.purchasedAt),
+      lte(successors.purchasedAt, now),
+    ),
+  );
 
 /** Returns the best unexpired purchase that no renewal or plan change has replaced. */
 export async function findEntitlement(
@@ -48,7 +63,7 @@ export async function findEntitlement(
           executor
             .select({id: successors.id})
             .from(successors)
-            .where(isSuccessor),
+            .where(matchSuccessors(now)),
         ),
       ),
     )

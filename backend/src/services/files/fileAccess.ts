@@ -18,7 +18,10 @@ async function findMediaFile(
 ): Promise<StoredFile | undefined> {
   const isSharedWithViewer = and(
     eq(mediaItems.status, 'ready'),
-    or(isPostVisible(viewer.id), isPostUnderReview().if(viewer.isModerator)),
+    or(
+      isPostVisible(viewer.id),
+      isPostUnderReview(viewer.id).if(viewer.isModerator),
+    ),
   );
   const [item] = await database
     .select(getTableColumns(mediaItems))

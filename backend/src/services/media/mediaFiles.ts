@@ -7,7 +7,7 @@ import type {GeneratedVideo} from '../../adapters/inference/types';
 const THUMBNAIL_SIZE = 640;
 const MAX_THUMBNAIL_BYTES = 60_000;
 
-type MediaFileColumns = {
+export type MediaFileColumns = {
   storageKey: string;
   contentType: string;
   byteCount: number;
@@ -29,15 +29,19 @@ async function createThumbnail(
     : createThumbnail(image, Math.round(size * 0.8));
 }
 
+export function getThumbnailKey(storageKey: string): string {
+  return `${storageKey}-thumbnail`;
+}
+
 /** Stores `content` and a thumbnail of `poster`, and returns the media item's file columns. */
 export async function storeMediaFiles(
   fileStorage: FileStorage,
   content: Blob,
   poster: Buffer,
+  storageKey: string = randomUUID(),
 ): Promise<MediaFileColumns> {
   const thumbnail = await createThumbnail(poster);
-  const storageKey = randomUUID();
-  const thumbnailKey = `${storageKey}-thumbnail`;
+  const thumbnailKey = getThumbnailKey(storageKey);
   await Promise.all([
     fileStorage.writeFile(storageKey, content),
     fileStorage.writeFile(thumbnailKey, new Blob([new Uint8Array(thumbnail)])),
@@ -54,15 +58,17 @@ export async function storeMediaFiles(
 export function storeImageFiles(
   fileStorage: FileStorage,
   jpeg: Buffer,
+  storageKey?: string,
 ): Promise<MediaFileColumns> {
   const content = new Blob([new Uint8Array(jpeg)], {type: 'image/jpeg'});
-  return storeMediaFiles(fileStorage, content, jpeg);
+  return storeMediaFiles(fileStorage, content, jpeg, storageKey);
 }
 
 export function storeVideoFiles(
   fileStorage: FileStorage,
   {clip, poster}: GeneratedVideo,
+  storageKey?: string,
 ): Promise<MediaFileColumns> {
   const content = new Blob([new Uint8Array(clip)], {type: 'video/mp4'});
-  return storeMediaFiles(fileStorage, content, poster);
+  return storeMediaFiles(fileStorage, content, poster, storageKey);
 }

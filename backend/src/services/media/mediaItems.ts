@@ -1,11 +1,16 @@
 import type {MediaItem} from '@moonwake/contracts/media';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 
 import {ApiError} from '../../apiError';
 import type {QueryExecutor} from '../../db/database';
 import {mediaItems, type MediaItemRow} from '../../db/tables/generation';
 import type {Dependencies} from '../../dependencies';
 import {expireJobs} from '../generation/expireJobs';
+
+/** A condition on `media_items`: the owner has not deleted their account. */
+export const HAS_ACTIVE_OWNER = sql`exists (
+  select from users where users.id = media_items.user_id and users.deleted_at is null
+)`;
 
 export function createMediaNotFoundError(mediaId: string): ApiError {
   return new ApiError('not_found', `Media item id=${mediaId} was not found`);

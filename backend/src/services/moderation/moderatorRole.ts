@@ -1,4 +1,4 @@
-import {and, eq, isNull} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 
 import {ApiError} from '../../apiError';
 import {users, type UserRow} from '../../db/tables/users';
@@ -10,15 +10,10 @@ export function assertModerator(user: UserRow): void {
   }
 }
 
-/** Resolves to false if no account has `email`. */
 export async function setModeratorFlag(
   {database}: Dependencies,
-  email: string,
+  userId: string,
   isModerator: boolean,
-): Promise<boolean> {
-  const {rowCount} = await database
-    .update(users)
-    .set({isModerator})
-    .where(and(eq(users.email, email), isNull(users.deletedAt)));
-  return rowCount === 1;
+): Promise<void> {
+  await database.update(users).set({isModerator}).where(eq(users.id, userId));
 }

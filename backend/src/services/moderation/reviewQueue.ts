@@ -33,7 +33,7 @@ export function listReportedPosts(
     })
     .from(dreams)
     .innerJoin(users, eq(users.id, dreams.userId))
-    .where(isPostUnderReview())
+    .where(isPostUnderReview(moderatorId))
     .orderBy(desc(dreams.hidden), dreams.publishedAt)
     .limit(MAX_LISTED_POST_COUNT)
     .execute({viewerId: moderatorId});
@@ -42,6 +42,7 @@ export function listReportedPosts(
 /** Closes the post's open reports, and hides or restores it. */
 export function resolveReports(
   {database}: Dependencies,
+  moderatorId: string,
   postId: string,
   decision: ModerationDecision,
 ): Promise<void> {
@@ -50,7 +51,7 @@ export function resolveReports(
       .select({id: dreams.id})
       .from(dreams)
       .innerJoin(users, eq(users.id, dreams.userId))
-      .where(and(eq(dreams.id, postId), isPostUnderReview()));
+      .where(and(eq(dreams.id, postId), isPostUnderReview(moderatorId)));
     if (!post) {
       throw createPostNotFoundError(postId);
     }

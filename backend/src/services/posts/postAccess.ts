@@ -51,10 +51,11 @@ export function selectOpenReports(): SQL {
  * What a moderator may read in addition, on the same tables as `isPostVisible`.
  * An auto-hidden post stays under review after its reporters delete their accounts.
  */
-export function isPostUnderReview(): SQL {
+export function isPostUnderReview(moderatorId: string): SQL {
   return sql`(
     dreams.visibility <> 'private'
     and users.deleted_at is null
+    and dreams.user_id <> ${moderatorId}
     and dreams.id in (
       select report.dream_id from ${selectOpenReports()} report
       union all

@@ -17,6 +17,12 @@ const MAX_SCENE_COUNT = 12;
 /** Twelve excerpts fit a 4,096-token context together with the response. */
 const MAX_EXCERPT_LENGTH = 400;
 
+type SceneRequest = {
+  userId: string;
+  month: string;
+  canOmitFailedScenes: boolean;
+};
+
 function buildScenePrompt(dream: DreamWithMedia): string {
   return buildImagePrompt(dream, 'fairytale');
 }
@@ -48,7 +54,10 @@ async function loadSceneContent(
   {fileStorage, imageGenerator}: Dependencies,
   dream: DreamWithMedia,
 ): Promise<Omit<RecapScene, 'caption'>> {
-  const readyItems = dream.media.filter(({status}) => status === 'ready');
+  // A face appears only in the images that the user asked for and can delete.
+  const readyItems = dream.media.filter(
+    ({status, kind}) => status === 'ready' && kind !== 'face_image',
+  );
   const item = readyItems.find(({kind}) => kind === 'video') ?? readyItems[0];
   if (item?.storageKey) {
     return {
@@ -66,8 +75,7 @@ async function loadSceneContent(
 /** Omits each dream whose prompt or caption the safety check refuses. */
 export async function createRecapScenes(
   dependencies: Dependencies,
-  userId: string,
-  month: string,
+  {userId, month, canOmitFailedScenes}: SceneRequest,
 ): Promise<RecapScene[]> {
   const {isTextAllowed} = requireCapability(
     dependencies.safetyChecker,
@@ -88,11 +96,20 @@ export async function createRecapScenes(
   );
 
   const scenes: RecapScene[] = [];
+  const errors: unknown[] = [];
   for (const [index, dream] of allowedDreams.entries()) {
     const caption = captions[index];
     if (caption && (await isTextAllowed(caption))) {
-      scenes.push({...(await loadSceneContent(dependencies, dream)), caption});
+      await loadSceneContent(dependencies, dream).then(
+        content => scenes.push({...content, caption}),
+        (error: unknown) => errors.push(error),
+      );
     }
+  }
+  if (errors.length > 0 && (!canOmitFailedScenes || scenes.length === 0)) {
+    throw new Error(`Recap has failedSceneCount=${errors.length}`, {
+      cause: errors[0],
+    });
   }
   return scenes;
 }

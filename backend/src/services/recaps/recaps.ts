@@ -7,15 +7,23 @@ import {dreams} from '../../db/tables/dreams';
 import {mediaItems} from '../../db/tables/generation';
 import {users} from '../../db/tables/users';
 import type {Dependencies} from '../../dependencies';
+import {refreshSubscriptions} from '../billing/refreshSubscriptions';
 import {serializeMediaItem} from '../media/mediaItems';
 import {getEffectiveTier} from '../users/users';
 import {getPreviousMonth, matchDreamsInMonth} from './recapMonth';
 
 /** Enqueues last month's recap for each eligible user who has none. */
 export async function buildRecaps(
-  {database, getCurrentTime}: Dependencies,
+  dependencies: Dependencies,
   {_cron}: JobPayloads['build-recaps'],
 ): Promise<void> {
+  const {database, logger, getCurrentTime} = dependencies;
+  if (!dependencies.recapRenderer || !dependencies.recapScriptGenerator) {
+    logger.error('Recaps need TEXT_URL and RECAP_FONT_PATH');
+    return;
+  }
+  // After downtime, a renewal may not have been polled yet.
+  await refreshSubscriptions(dependencies);
   // A run that was missed during downtime carries the time that it was due.
   const dueTime = _cron ? new Date(_cron.ts) : getCurrentTime();
   const month = getPreviousMonth(dueTime);
@@ -66,7 +74,13 @@ export async function listRecaps(
     .orderBy(desc(mediaItems.month));
   return {
     items: items.flatMap(item =>
-      item.month ? {...serializeMediaItem(item), month: item.month} : [],
+      item.month
+        ? {
+            ...serializeMediaItem(item),
+            month: item.month,
+            captions: item.captions ?? [],
+          }
+        : [],
     ),
   };
 }

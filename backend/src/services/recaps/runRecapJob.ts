@@ -1,21 +1,21 @@
 import {ACTIVE_JOB_STATUSES} from '@moonwake/contracts/jobStatus';
 import {JOB_ERRORS} from '@moonwake/contracts/generationJobs';
 import {differenceInHours} from 'date-fns/differenceInHours';
-import {and, eq, exists, inArray, isNull} from 'drizzle-orm';
+import {and, eq, inArray} from 'drizzle-orm';
 
 import {requireCapability} from '../../apiError';
 import type {QueryExecutor} from '../../db/database';
-import {enqueueJob} from '../../db/jobQueue';
 import {mediaItems, type MediaItemRow} from '../../db/tables/generation';
-import {users} from '../../db/tables/users';
 import type {Dependencies} from '../../dependencies';
-import {storeVideoFiles} from '../media/mediaFiles';
+import {commitMediaFiles} from '../media/commitMediaFiles';
+import {HAS_ACTIVE_OWNER} from '../media/mediaItems';
 import {enqueuePush} from '../push/pushDelivery';
-import {withUserLock} from '../users/userLock';
 import {createRecapScenes} from './recapScenes';
 
 /** The queue's own retries continue for about four days, so this limit comes first. */
 const RETRY_PERIOD_HOURS = 48;
+/** After this long, a scene whose image keeps failing is left out. */
+const SCENE_RETRY_PERIOD_HOURS = 3;
 
 /** Returns undefined if the recap has finished, or if it or its owner was deleted. */
 async function updateActiveRecap(
@@ -23,10 +23,6 @@ async function updateActiveRecap(
   mediaId: string,
   values: Partial<MediaItemRow>,
 ): Promise<MediaItemRow | undefined> {
-  const owner = executor
-    .select()
-    .from(users)
-    .where(and(eq(users.id, mediaItems.userId), isNull(users.deletedAt)));
   const [item] = await executor
     .update(mediaItems)
     .set(values)
@@ -34,7 +30,7 @@ async function updateActiveRecap(
       and(
         eq(mediaItems.id, mediaId),
         inArray(mediaItems.status, ACTIVE_JOB_STATUSES),
-        exists(owner),
+        HAS_ACTIVE_OWNER,
       ),
     )
     .returning();
@@ -43,12 +39,18 @@ async function updateActiveRecap(
 
 async function renderAndStoreRecap(
   dependencies: Dependencies,
-  {id, userId}: MediaItemRow,
+  {id, userId, createdAt}: MediaItemRow,
   month: string,
 ): Promise<void> {
-  const {database, fileStorage, recapRenderer} = dependencies;
+  const {database, recapRenderer, getCurrentTime} = dependencies;
   const {renderRecap} = requireCapability(recapRenderer, 'recap');
-  const scenes = await createRecapScenes(dependencies, userId, month);
+  const scenes = await createRecapScenes(dependencies, {
+    userId,
+    month,
+    canOmitFailedScenes:
+      differenceInHours(getCurrentTime(), createdAt) >=
+      SCENE_RETRY_PERIOD_HOURS,
+  });
   if (scenes.length === 0) {
     await updateActiveRecap(database, id, {
       status: 'failed',
@@ -56,19 +58,26 @@ async function renderAndStoreRecap(
     });
     return;
   }
-  const files = await storeVideoFiles(fileStorage, await renderRecap(scenes));
-  await withUserLock(database, userId, async transaction => {
-    if (await updateActiveRecap(transaction, id, {...files, status: 'ready'})) {
-      await enqueuePush(transaction, userId, {
-        type: 'recap_ready',
-        recapId: id,
+  const captions = scenes.map(({caption}) => caption);
+  await commitMediaFiles(
+    dependencies,
+    userId,
+    await renderRecap(scenes),
+    async (transaction, files) => {
+      const recap = await updateActiveRecap(transaction, id, {
+        ...files,
+        captions,
+        status: 'ready',
       });
-    } else {
-      await enqueueJob(transaction, 'delete-files', {
-        storageKeys: [files.storageKey, files.thumbnailKey],
-      });
-    }
-  });
+      if (recap) {
+        await enqueuePush(transaction, userId, {
+          type: 'recap_ready',
+          recapId: id,
+        });
+      }
+      return recap !== undefined;
+    },
+  );
 }
 
 /** Idempotent. It rethrows an error, so that the queue retries it with backoff. */

@@ -41,6 +41,17 @@ export async function getUser(
     .then(getOnlyRow);
 }
 
+export async function findUserByEmail(
+  {database}: Dependencies,
+  email: string,
+): Promise<UserRow | undefined> {
+  const [user] = await database
+    .select()
+    .from(users)
+    .where(eq(users.email, email));
+  return user;
+}
+
 export async function findOrCreateUser(
   {database}: Dependencies,
   email: string,
