@@ -67,8 +67,10 @@ export async function swipeFirstCard(page: Page) {
     .getByTestId('dream-card')
     .first()
     .boundingBox();
-  await page.mouse.move(x + width - 20, y + height / 2);
+  // Below the thumbnail, where the browser would start dragging the image.
+  const swipeY = y + height - 8;
+  await page.mouse.move(x + width - 20, swipeY);
   await page.mouse.down();
-  await page.mouse.move(x + 40, y + height / 2, {steps: 12});
+  await page.mouse.move(x + 40, swipeY, {steps: 12});
   await page.mouse.up();
 }

@@ -1,3 +1,4 @@
+import {normalizeTag} from '@moonwake/contracts/tags';
 import {foldText} from '@moonwake/contracts/text';
 
 import {getLatestFields} from '@/sync/record/record';
@@ -28,6 +29,21 @@ export function searchRecords(
   return records.filter(record =>
     terms.every(term => getFoldedText(record).includes(term)),
   );
+}
+
+/** For a query such as `#car`, returns the records with exactly that tag or theme. */
+export function searchLabels(
+  records: DreamRecord[],
+  query: string,
+): DreamRecord[] {
+  const label = normalizeTag(query);
+  return query.startsWith('#')
+    ? records.filter(
+        record =>
+          record.snapshot?.themes.includes(label) ||
+          getLatestFields(record).tags.includes(label),
+      )
+    : [];
 }
 
 /**

@@ -4,6 +4,7 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {Adapters} from '@/adapters/types';
 import {requestAccountDeletion} from '@/services/accountApi';
 import {ignoreError} from '@/utils/ignoreError';
+import {hasErrorCode} from '@/utils/requestError';
 
 import {createAccount, type Account} from './account';
 import {eraseAccountData} from './eraseAccountData';
@@ -33,24 +34,29 @@ export function createSessionStore(
 ): SessionStore {
   const {secureStorage} = adapters;
   let isEndingSession = false;
+  // A 401 after a deletion request without a response means that it succeeded.
+  let hasUnansweredDeletion = false;
 
   function openAccount(session: Session): void {
     const account = createAccount({
       adapters,
       session,
       getTranscriptionLanguage,
-      onUnauthenticated: () => void endSession({hasSessionExpired: true}),
+      onUnauthenticated: () =>
+        void endSession(hasUnansweredDeletion ? 'deleted' : 'expired'),
+    });
+    // A user from the server proves that the account still exists.
+    account.userStore.subscribe(() => {
+      hasUnansweredDeletion = false;
     });
     store.setState({account, hasSessionExpired: false});
     void account.refreshAccount();
   }
 
   /** Unsynced dreams stay in storage until the same account signs in again. */
-  async function endSession({
-    hasSessionExpired,
-  }: {
-    hasSessionExpired: boolean;
-  }): Promise<void> {
+  async function endSession(
+    reason: 'signed_out' | 'expired' | 'deleted',
+  ): Promise<void> {
     const {account} = store.getState();
     if (!account || isEndingSession) {
       return;
@@ -62,8 +68,12 @@ export function createSessionStore(
     await removeStoredSession(secureStorage).catch(ignoreError);
     await account.journal.clearSyncedData().catch(ignoreError);
     await adapters.clearFileCaches().catch(ignoreError);
+    if (reason === 'deleted') {
+      await eraseAccountData(adapters, account).catch(ignoreError);
+    }
     isEndingSession = false;
-    store.setState({account: null, hasSessionExpired});
+    hasUnansweredDeletion = false;
+    store.setState({account: null, hasSessionExpired: reason === 'expired'});
   }
 
   const store = createStore<SessionState>((_set, get) => ({
@@ -85,7 +95,7 @@ export function createSessionStore(
     signOut() {
       // Not awaited, so that signing out works offline.
       get().account?.revokeToken().catch(ignoreError);
-      return endSession({hasSessionExpired: false});
+      return endSession('signed_out');
     },
 
     async deleteAccount() {
@@ -97,11 +107,13 @@ export function createSessionStore(
       isEndingSession = true;
       try {
         await requestAccountDeletion(account.client);
+      } catch (error) {
+        hasUnansweredDeletion ||= hasErrorCode(error, 'unreachable');
+        throw error;
       } finally {
         isEndingSession = false;
       }
-      await endSession({hasSessionExpired: false});
-      await eraseAccountData(adapters, account);
+      await endSession('deleted');
     },
   }));
   return store;

@@ -6,9 +6,6 @@ import {
   JOB_ERRORS,
   MAX_ACTIVE_JOB_COUNT,
 } from '@moonwake/contracts/generationJobs';
-import type {MediaItem} from '@moonwake/contracts/media';
-
-import {STYLE_LABELS} from '@/constants/generation';
 
 import {getErrorMessage} from './errorMessages';
 import {RequestError, type RequestErrorCode} from './requestError';
@@ -79,19 +76,5 @@ export function explainJobError(
       return {title: 'Your face photo was deleted', message: NO_CHARGE_MESSAGE};
     default:
       return {title: 'This one didn’t come out', message: NO_CHARGE_MESSAGE};
-  }
-}
-
-/** For example "Fairy tale image". */
-export function describeMediaItem({kind, style}: MediaItem): string {
-  switch (kind) {
-    case 'image':
-      return style ? `${STYLE_LABELS[style].label} image` : 'Image';
-    case 'face_image':
-      return 'Face image';
-    case 'video':
-      return 'Video';
-    case 'recap':
-      return 'Monthly recap';
   }
 }

@@ -38,7 +38,6 @@ export function createPaperTheme(scheme: ColorScheme): MD3Theme {
       errorContainer: surface,
       onErrorContainer: colors.error,
       onBackground: onSurface,
-      outline: colors.outlineVariant,
       inversePrimary: colors.inverseOnSurface,
       surfaceDisabled: colors.outlineVariant,
       onSurfaceDisabled: colors.onSurfaceVariant,

@@ -2,7 +2,8 @@
 import worldMap from '@/constants/worldMap.generated.json';
 
 const {width: MAP_WIDTH, height: MAP_HEIGHT} = worldMap;
-const MAX_SCALE = 3;
+/** Android rasterises the SVG once, so a higher scale blurs it. */
+const MAX_SCALE = 2;
 /** In map units, around the outermost markers. */
 const FIT_MARGIN = 60;
 const MAX_FIT_SCALE = 0.8;

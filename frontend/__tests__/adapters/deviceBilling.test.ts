@@ -111,6 +111,26 @@ it.each([
   },
 );
 
+it("does not replace another account's plan on Google Play", async () => {
+  store.listPurchases.mockResolvedValue([PURCHASE]);
+  account.verifyReceipt.mockRejectedValue(new Error('purchase_in_use'));
+
+  await expect(
+    createStoreBilling(store, 'android', account).purchase('ultra_monthly'),
+  ).rejects.toThrow('purchase_in_use');
+  expect(store.requestPurchase).not.toHaveBeenCalled();
+});
+
+it("keeps the replaced plan's account id on Google Play", async () => {
+  store.listPurchases.mockResolvedValue([
+    {...PURCHASE, accountId: 'deleted-user'},
+  ]);
+
+  await createStoreBilling(store, 'android', account).purchase('ultra_monthly');
+
+  expect(store.requestPurchase.mock.lastCall[0].accountId).toBe('deleted-user');
+});
+
 it('sends a purchase that the store lists twice once', async () => {
   store.listPurchases.mockResolvedValue([PURCHASE, PURCHASE]);
 

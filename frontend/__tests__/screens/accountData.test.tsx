@@ -116,6 +116,23 @@ describe('deletion', () => {
     await expectText('Your account has been deleted.');
   });
 
+  it('erases the device data on the 401 that follows a lost response', async () => {
+    await startDraft();
+    await restartOnDataScreen();
+    network.setFaults(route => route === 'DELETE /me' && 'lose_response');
+    await confirmDeletion();
+    await waitFor(() => expect(network.routes).toContain('DELETE /me'));
+    await network.waitForActiveRequests();
+
+    await setAppState('active');
+
+    await waitFor(() =>
+      expect([...adapters.keyValueStorage.values.keys()].join()).not.toContain(
+        session.user.id,
+      ),
+    );
+  });
+
   it('stays signed in when the request fails', async () => {
     await renderApp(session, '/settings/data');
     await setOffline(true);

@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
-import {pressLabel, renderDreamDetail} from '../support/dreamDetail';
+import {renderDreamDetail} from '../support/dreamDetail';
 import {adapters, api, expectText, renderApp} from '../support/renderApp';
+import {pressLabel} from '../support/screenActions';
 
 async function pickPhoto(result) {
   adapters.photoPicker.pickPhoto.mockResolvedValue(result);

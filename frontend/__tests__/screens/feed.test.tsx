@@ -20,7 +20,7 @@ import {
   pressLabel,
   pressText,
   stubResponse,
-} from '../support/socialScreens';
+} from '../support/screenActions';
 
 let session, friendSession, post;
 
@@ -80,7 +80,7 @@ it('requests no ads on a paid tier', async () => {
 });
 
 describe('a video', () => {
-  let list;
+  let list, videoPost;
   const setVisibleIndexes = indexes =>
     fireEvent(list, 'viewableItemsChanged', {
       viewableItems: indexes.map(index => ({index})),
@@ -102,16 +102,23 @@ describe('a video', () => {
       createdAt: post.createdAt,
     };
     const item = await api.sendRequest(session, 'GET', `/posts/${post.id}`);
-    stubResponse('GET /feed', {
-      items: [{...item, media: [video]}],
-      nextCursor: null,
-    });
+    videoPost = {...item, media: [video]};
+    stubResponse('GET /feed', {items: [videoPost], nextCursor: null});
     list = await openFriendsFeed();
     setVisibleIndexes([0]);
   });
 
   it('plays as a muted preview while visible', () => {
     expect(screen.getByTestId('video-player').props.mode).toBe('preview');
+  });
+
+  it('is shown in Post Detail', async () => {
+    stubResponse('GET /posts/', videoPost);
+
+    await pressText(post.title);
+
+    await expectLabel('Report');
+    expect(countPlayers()).toBe(1);
   });
 
   it('stops when it scrolls out of view', () => {

@@ -10,7 +10,7 @@ import {
   renderApp,
   typeText,
 } from '../support/renderApp';
-import {pressLabel} from '../support/socialScreens';
+import {pressLabel} from '../support/screenActions';
 
 let session;
 

@@ -1,10 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {
-  pressLabel,
-  renderDreamDetail,
-  requestImage,
-} from '../support/dreamDetail';
+import {renderDreamDetail, requestImage} from '../support/dreamDetail';
 import {createErrorFault, failFirstRequests} from '../support/faultProxy';
 import {
   adapters,
@@ -13,9 +9,14 @@ import {
   expectText,
   network,
   renderApp,
-  setOffline,
   typeText,
 } from '../support/renderApp';
+import {pressLabel} from '../support/screenActions';
+
+function countMediaRequests() {
+  return network.routes.filter(route => route.startsWith('POST /dreams/'))
+    .length;
+}
 
 async function openImageViewer() {
   const session = await renderDreamDetail();
@@ -49,7 +50,16 @@ it('opens the limit sheet when another device has used the last image', async ()
 
 it('charges once when a request is repeated after a lost response', async () => {
   const session = await renderDreamDetail();
-  network.setFaults(failFirstRequests('POST /dreams/', 'lose_response'));
+  const selectRequestFault = failFirstRequests(
+    'POST /dreams/',
+    'lose_response',
+  );
+  // Pulls fail until the repeated request, so the app does not learn of the item.
+  network.setFaults(route =>
+    route.startsWith('GET /dreams?') && countMediaRequests() < 2
+      ? createErrorFault(500, 'internal_error')
+      : selectRequestFault(route),
+  );
   await requestImage();
   await expectText('Needs a connection');
 
@@ -59,6 +69,26 @@ it('charges once when a request is repeated after a lost response', async () => 
   expect(
     (await api.sendRequest(session, 'GET', '/me/usage')).images.usedCount,
   ).toBe(1);
+});
+
+it('shows the image of a request whose response was lost', async () => {
+  await renderDreamDetail();
+  network.setFaults(failFirstRequests('POST /dreams/', 'lose_response'));
+
+  await requestImage();
+
+  expect(await screen.findByLabelText(/open full screen/)).toBeOnTheScreen();
+});
+
+it('explains the limit on concurrent jobs', async () => {
+  await renderDreamDetail();
+  network.setFaults(
+    failFirstRequests('POST /dreams/', createErrorFault(429, 'too_many_jobs')),
+  );
+
+  await requestImage();
+
+  await expectText('3 requests are already under way');
 });
 
 it('explains a safety refusal', async () => {
@@ -121,41 +151,4 @@ it('releases the video player when the viewer closes', async () => {
   await pressLabel('Close');
 
   expect(screen.queryByTestId('video-player')).toBeNull();
-});
-
-it('reopens an analysis without using another coach request', async () => {
-  await renderDreamDetail({usage: {coach: 2}});
-  await pressLabel('Ask coach');
-  await expectText(/is not medical advice/);
-  await pressLabel('Back');
-
-  await pressLabel('Ask coach');
-
-  await expectText('A possible meaning');
-});
-
-it('opens the limit sheet when the coach requests are used up', async () => {
-  await renderDreamDetail({usage: {coach: 3}});
-
-  await pressLabel('Ask coach');
-
-  await expectText('You’ve used all 3 coach requests');
-});
-
-it('says that the coach needs a connection', async () => {
-  await renderDreamDetail();
-  await setOffline(true);
-
-  await pressLabel('Ask coach');
-
-  await expectText('Needs a connection');
-});
-
-it('asks for more dreams before a history analysis', async () => {
-  await renderApp(await api.createUser(), '/coach');
-  await expectText('What keeps returning?');
-
-  await pressLabel('Ask the coach');
-
-  await expectText('A few more dreams first');
 });

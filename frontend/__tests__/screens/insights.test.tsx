@@ -3,7 +3,6 @@ import {subDays} from 'date-fns/subDays';
 
 import {formatIsoDate} from '@/utils/dates';
 
-import {pressLabel} from '../support/dreamDetail';
 import {
   api,
   expectText,
@@ -12,6 +11,7 @@ import {
   restartApp,
   setOffline,
 } from '../support/renderApp';
+import {pressLabel} from '../support/screenActions';
 
 async function renderJournal(agesInDays: number[]) {
   const session = await api.createUser();
@@ -60,6 +60,6 @@ it('searches the journal for a tapped tag', async () => {
   await pressLabel('lucid, 3 dreams');
 
   expect(await screen.findByLabelText('Search your dreams')).toHaveDisplayValue(
-    'lucid',
+    '#lucid',
   );
 });

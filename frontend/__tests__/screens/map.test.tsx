@@ -13,7 +13,7 @@ import {
   pressLabel,
   pressText,
   stubResponse,
-} from '../support/socialScreens';
+} from '../support/screenActions';
 
 const GERMAN_THEMES = [
   'water',

@@ -6,7 +6,7 @@ import {
   createReport,
 } from '../../../e2e/support/social';
 import {api, expectNoText, expectText, renderApp} from '../support/renderApp';
-import {pressLabel} from '../support/socialScreens';
+import {pressLabel} from '../support/screenActions';
 
 it('redirects a user who is not a moderator', async () => {
   await renderApp(await api.createUser(), '/moderation');

@@ -11,6 +11,7 @@ import {
 const RECAP = {
   id: 'march',
   month: '2026-03',
+  captions: ['You set sail.'],
   dreamId: null,
   kind: 'recap',
   style: null,

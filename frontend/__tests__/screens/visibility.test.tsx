@@ -1,6 +1,8 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+
 import {createReport, setVisibility} from '../../../e2e/support/social';
 import {api, expectText, network, renderApp} from '../support/renderApp';
-import {expectLabel, pressLabel, pressText} from '../support/socialScreens';
+import {expectLabel, pressLabel, pressText} from '../support/screenActions';
 
 let session, dream;
 
@@ -53,6 +55,21 @@ describe('with Friends selected', () => {
 
     await expectText('This dream changed on another device');
   });
+});
+
+it('withdraws a dream that another device shared after the last pull', async () => {
+  await renderApp(session, `/dream/${dream.id}`);
+  await pressLabel('Visibility, Private');
+  await setVisibility(api, session, dream, 'public');
+
+  fireEvent.press(await screen.findByRole('radio', {name: /^Private/}));
+  await pressLabel('Make private');
+
+  await waitFor(async () =>
+    expect(await api.listDreams(session)).toMatchObject([
+      {visibility: 'private'},
+    ]),
+  );
 });
 
 it('tells the author that a dream is hidden', async () => {

@@ -1,6 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {api, renderApp} from './renderApp';
+import {pressLabel} from './screenActions';
 
 /** Opens Dream Detail for a new user who has the given `tier` and `usage`. */
 export async function renderDreamDetail(settings = {}) {
@@ -15,10 +16,6 @@ export async function renderDreamDetail(settings = {}) {
   await renderApp(session, `/dream/${dream.id}`);
   await screen.findByLabelText(/left this month|Unlimited/);
   return session;
-}
-
-export async function pressLabel(label: string | RegExp) {
-  fireEvent.press(await screen.findByLabelText(label));
 }
 
 export async function requestImage() {

@@ -107,6 +107,22 @@ it('does not share text that another device writes during the change', async ({
   expect(await listServerDreams(user)).toMatchObject([{visibility: 'private'}]);
 });
 
+it('keeps a late transcript for a shared dream in a private copy', async ({
+  device,
+  user,
+}) => {
+  await changeVisibility(device, 'public');
+
+  await device.saveDream({id, speech: OTHER_BODY});
+  await device.syncUntilIdle();
+
+  expect(
+    (await listServerDreams(user)).filter(({body}) =>
+      body.includes(OTHER_BODY),
+    ),
+  ).toMatchObject([{visibility: 'private'}]);
+});
+
 it('stays private when there is no connection', async ({device}) => {
   device.network.setOffline(true);
 

@@ -1,6 +1,6 @@
 import {describe, expect, it} from 'vitest';
 
-import {searchRecords} from '@/store/journalSearch';
+import {searchLabels, searchRecords} from '@/store/journalSearch';
 import {createEmptyRecord} from '@/sync/record/record';
 import {
   createExcerpt,
@@ -23,6 +23,7 @@ describe('searchRecords', () => {
     ['目录', '文件目录'],
     ["grandfather's", 'Grandfather’s telescope'],
     ['strasse', 'Die Straße'],
+    ['soren lukasz isik', 'Søren, Łukasz and Işık'],
     ['  boat   PAPER ', 'A paper boat'],
     ['(a+', 'It said (a+b)'],
   ])('finds %j in %j', (query, body) => {
@@ -39,6 +40,15 @@ describe('searchRecords', () => {
   it('requires every term', () => {
     expect(isFound('paper train', {body: 'A paper boat'})).toBe(false);
   });
+});
+
+it('matches a label query against whole themes only', () => {
+  const records = [['car'], ['carnival']].map(themes => ({
+    ...createEmptyRecord('id'),
+    snapshot: {body: 'I was scared', tags: [], themes},
+  }));
+
+  expect(searchLabels(records, '#car')).toEqual([records[0]]);
 });
 
 describe('splitByMatches', () => {

@@ -24,6 +24,7 @@ function findReplacement(
   return {
     productId,
     receipt: activePurchase.receipt,
+    accountId: activePurchase.accountId,
     isDeferred: getPlanRank(planId) <= getPlanRank(productId),
   };
 }
@@ -57,9 +58,14 @@ export function createStoreBilling(
         platform === 'android'
           ? findReplacement(await store.listPurchases(), planId)
           : undefined;
+      if (replacement) {
+        // This rejects if the old plan belongs to another account.
+        await account.verifyReceipt({platform, receipt: replacement.receipt});
+      }
       const result = await store.requestPurchase({
         productId: planId,
-        accountId: account.id,
+        // Google Play refuses a replacement whose account id differs from the original's.
+        accountId: replacement?.accountId ?? account.id,
         replacement,
       });
       if (result.status !== 'completed') {

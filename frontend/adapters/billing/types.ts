@@ -38,13 +38,20 @@ export type StorePurchase = {
   productId: string;
   receipt: string;
   isPending: boolean;
+  /** Google Play only: the account id that the purchase was made with. */
+  accountId?: string | null;
 };
 
 export type PurchaseRequest = {
   productId: PlanId;
   accountId: string;
   /** Google Play only. StoreKit replaces a plan within its subscription group. */
-  replacement?: {productId: PlanId; receipt: string; isDeferred: boolean};
+  replacement?: {
+    productId: PlanId;
+    receipt: string;
+    accountId?: string | null;
+    isDeferred: boolean;
+  };
 };
 
 /** The local Expo module in modules/store-billing. */

@@ -1,5 +1,5 @@
 import {TIERS} from '@moonwake/contracts/user';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import LegalLinks from '@/components/auth/LegalLinks';
@@ -28,6 +28,10 @@ export default function PlansRoute(): ReactElement {
   } = useEntitlement();
   const selection = usePlanSelection(entitlement);
   const checkout = useCheckout();
+  // The offered tier must be on screen, and Ultra is not when it comes last.
+  const [tiers] = useState(() =>
+    selection.selectedTier === 'ultra' ? [...TIERS].reverse() : TIERS,
+  );
 
   return (
     <Screen>
@@ -60,7 +64,7 @@ export default function PlansRoute(): ReactElement {
         {entitlement && <SubscriptionNotice entitlement={entitlement} />}
         <PeriodSelector selection={selection} />
         <View role="radiogroup" aria-label="Plan" className="grow gap-2.5">
-          {TIERS.map(tier => (
+          {tiers.map(tier => (
             <TierCard key={tier} tier={tier} selection={selection} />
           ))}
         </View>

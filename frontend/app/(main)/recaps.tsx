@@ -20,6 +20,10 @@ export default function RecapsRoute(): ReactElement {
   const {id: playingId} = useLocalSearchParams<{id?: string}>();
   const {tier} = useUser();
   const {data: recaps, error, refetch} = useRecaps();
+  const pushPrompt =
+    tier === 'ultra' ? (
+      <PushPermissionPrompt message="We can tell you when a new recap is ready." />
+    ) : null;
   const playingRecap = recaps?.find(
     recap => recap.id === playingId && isReadyItem(recap),
   );
@@ -27,16 +31,19 @@ export default function RecapsRoute(): ReactElement {
   return (
     <Screen>
       <NavigationBar />
-      <View className="gap-3 px-5">
+      <View className="px-5">
         <PageTitle title="Recaps" />
-        {tier === 'ultra' && (
-          <PushPermissionPrompt message="We can tell you when a new recap is ready." />
-        )}
       </View>
       <RemoteList
         items={recaps}
         error={error}
-        emptyContent={<EmptyRecaps />}
+        emptyContent={
+          <>
+            <EmptyRecaps />
+            {pushPrompt}
+          </>
+        }
+        ListFooterComponent={pushPrompt}
         keyExtractor={({id}) => id}
         onRefresh={refetch}
         renderItem={({item}) => (

@@ -1,9 +1,11 @@
 import type {ReactElement} from 'react';
+import {Platform} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Snackbar} from 'react-native-paper';
 import {useStore} from 'zustand';
 
 import {CARD_RADIUS} from '@/constants/layout';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useRuntime} from '@/hooks/useRuntime';
 
 /** Clears the tab bar and the footer buttons. */
@@ -15,6 +17,8 @@ export default function AppSnackbar(): ReactElement | null {
   const keyboardHeight = useKeyboardState(state =>
     state.isVisible ? state.height : 0,
   );
+  // Paper's Snackbar announces itself on Android only.
+  useAnnouncement(Platform.OS === 'ios' ? message : null);
   if (!message) {
     return null;
   }

@@ -49,7 +49,12 @@ export default function CoachScreen({
     onError: cause => refusalState.showRequestError(cause, 'coach'),
   });
   const handleAsk = (): void => request.mutate();
-  const analysis = analyses.find(({id}) => id === selectedId) ?? analyses[0];
+  // A failed request does not hide the analysis that came before it.
+  const failedAnalysis =
+    analyses[0]?.status === 'failed' ? analyses[0] : undefined;
+  const analysis =
+    analyses.find(({id}) => id === selectedId) ??
+    analyses.find(candidate => candidate.status !== 'failed');
 
   const footer = (
     <>
@@ -83,7 +88,12 @@ export default function CoachScreen({
           />
         )}
         {status === 'pending' && <SkeletonCards cardCount={3} />}
-        {status === 'success' && !analysis && <EmptyState {...introduction} />}
+        {status === 'success' && analyses.length === 0 && (
+          <EmptyState {...introduction} />
+        )}
+        {failedAnalysis && (
+          <AnalysisView analysis={failedAnalysis} onRetry={handleAsk} />
+        )}
         {analysis && <AnalysisView analysis={analysis} onRetry={handleAsk} />}
         {dreamId !== null && analysis?.status === 'ready' && <HistoryCard />}
         <OtherAnalyses

@@ -27,6 +27,8 @@ export default function OtherAnalyses({
       {analyses.map(({id, createdAt}, index) => (
         <ListRow
           key={id}
+          icon="chatbubble-ellipses-outline"
+          color="primary"
           label={formatLongDate(formatIsoDate(new Date(createdAt)))}
           value={format(createdAt, 'HH:mm')}
           isLast={index === analyses.length - 1}

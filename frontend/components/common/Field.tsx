@@ -1,12 +1,15 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+
 import Text from './Text';
 
 type Props = {label?: string; error?: string; children: ReactNode};
 
 /** Lays out a form control with its label above and its error below. */
 export default function Field({label, error, children}: Props): ReactElement {
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       {label !== undefined && (
@@ -16,7 +19,7 @@ export default function Field({label, error, children}: Props): ReactElement {
       )}
       {children}
       {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="small" color="error">
+        <Text role="alert" variant="small" color="error">
           {error}
         </Text>
       )}

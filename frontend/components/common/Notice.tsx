@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+
 import Text from './Text';
 import TextLink from './TextLink';
 
@@ -33,10 +35,11 @@ export default function Notice({
   actions = [],
 }: Props): ReactElement {
   const {containerClassName, barClassName, actionColor} = TONES[tone];
+  useAnnouncement(tone === 'warning' ? title : null);
   return (
     <View
       role="alert"
-      aria-live="polite"
+
       className={`flex-row gap-3 rounded-card px-4 py-3.5 ${containerClassName}`}
     >
       <View className={`w-[3px] rounded-full ${barClassName}`} />

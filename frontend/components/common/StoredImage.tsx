@@ -32,6 +32,7 @@ export default function StoredImage({
     <Image
       source={source}
       recyclingKey={source.uri}
+      accessible={label !== undefined}
       accessibilityLabel={label}
       contentFit={contentFit}
       transition={FADE_MS}

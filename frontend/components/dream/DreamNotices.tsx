@@ -21,7 +21,7 @@ export default function DreamNotices({
         <Notice
           tone="info"
           title="Your edit is in a private copy"
-          message="This dream was changed or shared on another device, so both versions are kept."
+          message="This dream was changed or shared in the meantime, so both versions are kept."
           actions={[
             {label: 'Open the copy', onPress: () => openDream(unseenCopyId)},
           ]}

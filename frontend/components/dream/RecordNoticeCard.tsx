@@ -9,7 +9,7 @@ const NOTICE_TEXTS: Record<RecordNotice, {title: string; message: string}> = {
   conflict_copy: {
     title: 'This is a private copy',
     message:
-      'The original was changed, shared or deleted on another device, so your version is kept here.',
+      'The original was changed, shared or deleted before these words reached it, so they’re kept here.',
   },
   deletion_dropped: {
     title: 'This dream wasn’t deleted',

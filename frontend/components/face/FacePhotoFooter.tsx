@@ -1,10 +1,9 @@
 import type {ReactElement} from 'react';
 
 import Button from '@/components/common/Button';
-import Icon from '@/components/common/Icon';
-import Text from '@/components/common/Text';
-import Touchable from '@/components/common/Touchable';
 import type {FacePhotoForm} from '@/hooks/face/useFacePhotoForm';
+
+import FaceConsentCheckbox from './FaceConsentCheckbox';
 
 type Props = {form: FacePhotoForm};
 
@@ -31,23 +30,7 @@ export default function FacePhotoFooter({form}: Props): ReactElement {
   }
   return (
     <>
-      <Touchable
-        role="checkbox"
-        aria-checked={hasConsent}
-        disabled={isBusy}
-        className="min-h-11 flex-row items-center gap-3"
-        onPress={() => form.setHasConsent(!hasConsent)}
-      >
-        <Icon
-          name={hasConsent ? 'checkbox' : 'square-outline'}
-          size={26}
-          color="primary"
-        />
-        <Text variant="small" className="flex-1">
-          This is my own face. I agree to Moonwake storing this photo and using
-          it in the images I ask for.
-        </Text>
-      </Touchable>
+      <FaceConsentCheckbox form={form} />
       <Button
         label="Save photo"
         isDisabled={!hasConsent}

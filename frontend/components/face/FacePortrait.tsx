@@ -17,6 +17,7 @@ export default function FacePortrait({
       {unsavedUri !== undefined && (
         <Image
           source={{uri: unsavedUri}}
+          accessible
           accessibilityLabel="The photo you chose"
           cachePolicy="none"
           style={StyleSheet.absoluteFill}

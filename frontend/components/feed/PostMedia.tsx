@@ -9,14 +9,12 @@ import Chip from '@/components/common/Chip';
 type Props = {
   item: MediaItem;
   size?: 'thumbnail';
-
   isPlaying: boolean;
 };
 
 export default function PostMedia({
   item: {kind, storageKey},
   size,
-
   isPlaying,
 }: Props): ReactElement | null {
   if (storageKey === null) {

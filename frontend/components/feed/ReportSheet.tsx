@@ -7,7 +7,7 @@ import RequestErrorNotice from '@/components/common/RequestErrorNotice';
 import Sheet from '@/components/common/Sheet';
 import Text from '@/components/common/Text';
 import {REPORT_REASONS} from '@/constants/sharing';
-import {useReportPost} from '@/hooks/feed/usePostActions';
+import {useReportPost} from '@/hooks/feed/useReportPost';
 
 type Props = {postId: string; onReported: () => void; onDismiss: () => void};
 

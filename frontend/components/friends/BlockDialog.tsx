@@ -2,7 +2,7 @@ import type {Post} from '@moonwake/contracts/posts';
 import type {ReactElement} from 'react';
 
 import Dialog from '@/components/common/Dialog';
-import {useBlockUser} from '@/hooks/feed/usePostActions';
+import {useBlockUser} from '@/hooks/friends/useBlockUser';
 import {formatDisplayName} from '@/utils/formatPost';
 
 type Props = {

@@ -6,8 +6,7 @@ import Button from '@/components/common/Button';
 import Sheet from '@/components/common/Sheet';
 import StoredImage from '@/components/common/StoredImage';
 import Text from '@/components/common/Text';
-import {describeMediaItem} from '@/utils/generationMessages';
-import {isReadyItem} from '@/utils/mediaItems';
+import {describeMediaItem, isReadyItem} from '@/utils/mediaItems';
 
 import PictureOption from './PictureOption';
 import QuotaButton from './QuotaButton';

@@ -5,7 +5,10 @@ import Notice from '@/components/common/Notice';
 import StatusLine from '@/components/common/StatusLine';
 import {useLoadState} from '@/hooks/journal/useRecords';
 import {useAccount, useIsOffline} from '@/hooks/useAccount';
-import {isSyncInProgress} from '@/sync/record/syncStatus';
+import {
+  countPendingDeletions,
+  isSyncInProgress,
+} from '@/sync/record/syncStatus';
 import type {DreamRecord} from '@/sync/record/types';
 import {formatCount} from '@/utils/formatCount';
 
@@ -49,7 +52,10 @@ export default function JournalStatus({records}: Props): ReactElement {
         <View className="pb-2.5">
           <StatusLine
             icon="cloud-offline-outline"
-            message={getOfflineMessage(records.filter(isSyncInProgress).length)}
+            message={getOfflineMessage(
+              records.filter(isSyncInProgress).length +
+                countPendingDeletions(journal.index.getAllRecords()),
+            )}
           />
         </View>
       )}

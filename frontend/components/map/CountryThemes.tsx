@@ -18,8 +18,8 @@ export default function CountryThemes({
   const themes = listTopThemes(stats, country.code);
   return (
     <View aria-live="polite" className="gap-1">
-      <View className="-mr-2.5 flex-row items-start">
-        <View className="flex-1">
+      <View className="-mr-2.5 flex-row items-center">
+        <View className="flex-1 flex-row flex-wrap items-baseline justify-between gap-x-2">
           <Text role="heading" variant="subtitle">
             {country.name}
           </Text>

@@ -18,7 +18,7 @@ import WorldMap from './WorldMap';
 
 /** Fits a country's name and its five themes. */
 const SHEET_HEIGHT = 246;
-const MAX_SHEET_WINDOW_RATIO = 0.36;
+const MAX_SHEET_WINDOW_RATIO = 0.4;
 
 type Props = {
   stats?: MapStat[];

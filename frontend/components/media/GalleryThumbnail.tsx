@@ -3,7 +3,7 @@ import type {MediaItem} from '@moonwake/contracts/media';
 import type {ReactElement} from 'react';
 
 import Touchable from '@/components/common/Touchable';
-import {describeMediaItem} from '@/utils/generationMessages';
+import {describeMediaItem} from '@/utils/mediaItems';
 
 import MediaThumbnail from './MediaThumbnail';
 

@@ -4,8 +4,12 @@ import {View} from 'react-native';
 import Icon from '@/components/common/Icon';
 import StoredImage from '@/components/common/StoredImage';
 import Touchable from '@/components/common/Touchable';
-import {describeMediaItem} from '@/utils/generationMessages';
-import {isVideoItem, type ReadyMediaItem} from '@/utils/mediaItems';
+import {PREVIEW_ASPECT_RATIO} from '@/constants/layout';
+import {
+  describeMediaItem,
+  isVideoItem,
+  type ReadyMediaItem,
+} from '@/utils/mediaItems';
 
 type Props = {item: ReadyMediaItem; onPress: () => void};
 
@@ -13,7 +17,8 @@ export default function MediaPreview({item, onPress}: Props): ReactElement {
   return (
     <Touchable
       aria-label={`${describeMediaItem(item)}, open full screen`}
-      className="aspect-[8/5] items-center justify-center overflow-hidden rounded-card bg-surfaceVariant"
+      style={{aspectRatio: PREVIEW_ASPECT_RATIO}}
+      className="items-center justify-center overflow-hidden rounded-card bg-surfaceVariant"
       onPress={onPress}
     >
       {/* Each layer covers the previous one once it has loaded. */}

@@ -6,8 +6,7 @@ import IconButton from '@/components/common/IconButton';
 import Notice from '@/components/common/Notice';
 import Text from '@/components/common/Text';
 import {useMediaSharing} from '@/hooks/generation/useMediaSharing';
-import {describeMediaItem} from '@/utils/generationMessages';
-import {isReadyItem} from '@/utils/mediaItems';
+import {describeMediaItem, isReadyItem} from '@/utils/mediaItems';
 
 import DarkModal from './DarkModal';
 import DeleteMediaDialog from './DeleteMediaDialog';

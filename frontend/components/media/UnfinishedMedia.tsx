@@ -6,11 +6,11 @@ import Icon from '@/components/common/Icon';
 import Text from '@/components/common/Text';
 import TextLink from '@/components/common/TextLink';
 import JobProgress from '@/components/generation/JobProgress';
-import {SCREEN_MARGIN} from '@/constants/layout';
+import {PREVIEW_ASPECT_RATIO, SCREEN_MARGIN} from '@/constants/layout';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {explainJobError} from '@/utils/generationMessages';
 import {isVideoItem} from '@/utils/mediaItems';
 
-const PREVIEW_ASPECT_RATIO = 8 / 5;
 const IMAGE_MESSAGES = [
   'Sketching the scene…',
   'Mixing the colours…',
@@ -32,6 +32,7 @@ export default function UnfinishedMedia({
 }: Props): ReactElement {
   const width = useWindowDimensions().width - 2 * SCREEN_MARGIN;
   const {title, message} = explainJobError(item.error, 'media');
+  useAnnouncement(item.status === 'failed' ? title : null);
   return (
     <View
       className="rounded-card bg-surfaceVariant"

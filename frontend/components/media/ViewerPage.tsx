@@ -4,8 +4,11 @@ import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
 import StoredImage from '@/components/common/StoredImage';
 import StoredVideo from '@/components/common/StoredVideo';
-import {describeMediaItem} from '@/utils/generationMessages';
-import {isVideoItem, type ReadyMediaItem} from '@/utils/mediaItems';
+import {
+  describeMediaItem,
+  isVideoItem,
+  type ReadyMediaItem,
+} from '@/utils/mediaItems';
 
 import PinchZoom from './PinchZoom';
 

@@ -27,7 +27,7 @@ export default function PeriodSelector({selection}: Props): ReactElement {
           key={period}
           role="radio"
           aria-checked={period === selectedPeriod}
-          className={`min-h-11 flex-1 justify-center rounded-full border-[3px] border-surfaceVariant ${period === selectedPeriod ? 'bg-surface' : 'bg-surfaceVariant'}`}
+          className={`min-h-11 flex-1 justify-center rounded-full border-2 ${period === selectedPeriod ? 'border-primary bg-surface' : 'border-surfaceVariant bg-surfaceVariant'}`}
           onPress={() => selectPeriod(period)}
         >
           <Text

@@ -3,9 +3,10 @@ import {useState, type ReactElement} from 'react';
 import Dialog from '@/components/common/Dialog';
 import ListRow from '@/components/common/ListRow';
 import {useListedRecords} from '@/hooks/journal/useRecords';
-import {useUser} from '@/hooks/useAccount';
+import {useAccount, useUser} from '@/hooks/useAccount';
 import {useRuntime} from '@/hooks/useRuntime';
 import {hasUnsyncedData} from '@/sync/record/record';
+import {countPendingDeletions} from '@/sync/record/syncStatus';
 import {formatCount} from '@/utils/formatCount';
 
 function getSignOutMessage(unsyncedCount: number, email: string): string {
@@ -20,7 +21,11 @@ function getSignOutMessage(unsyncedCount: number, email: string): string {
 export default function SignOutRow(): ReactElement {
   const {sessionStore} = useRuntime();
   const {email} = useUser();
-  const unsyncedCount = useListedRecords().filter(hasUnsyncedData).length;
+  const deletionCount = countPendingDeletions(
+    useAccount().journal.index.getAllRecords(),
+  );
+  const unsyncedCount =
+    useListedRecords().filter(hasUnsyncedData).length + deletionCount;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <>
@@ -33,7 +38,12 @@ export default function SignOutRow(): ReactElement {
       {isDialogOpen && (
         <Dialog
           title="Sign out?"
-          message={getSignOutMessage(unsyncedCount, email)}
+          message={
+            getSignOutMessage(unsyncedCount, email) +
+            (deletionCount > 0
+              ? ' Until then, a shared dream that you deleted stays visible.'
+              : '')
+          }
           confirmLabel={unsyncedCount > 0 ? 'Sign out anyway' : 'Yes, sign out'}
           onConfirm={() => void sessionStore.getState().signOut()}
           onDismiss={() => setIsDialogOpen(false)}

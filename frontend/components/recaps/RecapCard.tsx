@@ -22,6 +22,11 @@ export default function RecapCard({recap, onPlay}: Props): ReactElement {
         {formatMonth(recap.month)}
       </Text>
       {isReadyItem(recap) && <MediaPreview item={recap} onPress={onPlay} />}
+      {recap.captions.length > 0 && (
+        <Text variant="small" color="onSurfaceVariant" className="px-1">
+          {recap.captions.join(' ')}
+        </Text>
+      )}
       {isActiveJob(recap) && (
         <StatusLine message="Joining your dreams into one story…" />
       )}

@@ -14,7 +14,8 @@ export default function SharingSummary(): ReactElement {
         </Text>{' '}
         your name ({displayName}), when you shared it, and its title, full text,
         themes, images and videos, including any with your face. Later edits and
-        new images show too. Searching for your name shows your country.
+        new images show too. Searching for your name shows your country. If it’s
+        ever reported, moderators can read it too.
       </Text>
       <Text variant="small">
         <Text variant="small" weight="bold">

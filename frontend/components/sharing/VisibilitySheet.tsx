@@ -9,6 +9,7 @@ import {VISIBILITY_OPTIONS} from '@/constants/sharing';
 import {useVisibilityForm} from '@/hooks/sharing/useVisibilityForm';
 import type {DreamRecord} from '@/sync/record/types';
 
+import HiddenDreamNotice from './HiddenDreamNotice';
 import SharingSummary from './SharingSummary';
 import VisibilityProblemNotice from './VisibilityProblemNotice';
 
@@ -32,6 +33,7 @@ export default function VisibilitySheet({
           />
         ))}
       </View>
+      <HiddenDreamNotice record={record} />
       <SharingSummary />
       <VisibilityProblemNotice
         record={record}
@@ -41,7 +43,7 @@ export default function VisibilitySheet({
       />
       <Button
         label={
-          form.selection && form.hasChange
+          form.selection && form.hasChoice
             ? VISIBILITY_OPTIONS[form.selection].actionLabel
             : 'Done'
         }

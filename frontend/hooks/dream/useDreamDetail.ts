@@ -1,7 +1,10 @@
+import {useEffect} from 'react';
+
 import {hasSavedDream} from '@/sync/record/record';
 import type {DreamRecord} from '@/sync/record/types';
 
 import {useRecord} from '../journal/useRecords';
+import {useAccount} from '../useAccount';
 
 type DreamDetail = {
   /** The conflict copy, if the dream itself was deleted on another device. */
@@ -11,6 +14,9 @@ type DreamDetail = {
 };
 
 export function useDreamDetail(dreamId: string): DreamDetail {
+  const {journal} = useAccount();
+  // Another device may have edited or shared the dream since the last pull.
+  useEffect(() => void journal.pullRecords(), [journal]);
   const original = useRecord(dreamId);
   const copy = useRecord(original?.lastCopyId ?? '');
   const savedCopy = copy && hasSavedDream(copy) ? copy : undefined;

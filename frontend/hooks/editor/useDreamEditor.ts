@@ -7,8 +7,12 @@ import {
   hasModifiedDraft,
   hasSavedDream,
 } from '@/sync/record/record';
-import {listLatestRecordings} from '@/sync/record/recordings';
+import {
+  isAwaitingTranscript,
+  listLatestRecordings,
+} from '@/sync/record/recordings';
 import type {DreamFields, DreamRecord, Recording} from '@/sync/record/types';
+import {getDisplayedVisibility} from '@/sync/visibilityChanges';
 import {findDraftErrors, type DraftErrors} from '@/utils/draftValidation';
 import {playSuccessHaptic} from '@/utils/haptics';
 import {navigateBack} from '@/utils/navigation';
@@ -94,6 +98,13 @@ export function useDreamEditor(record: DreamRecord): DreamEditor {
       const hiddenError = errors.title ?? errors.tags;
       if (hiddenError) {
         showSnackbar(hiddenError);
+      } else if (
+        getDisplayedVisibility(record) !== 'private' &&
+        recordings.some(isAwaitingTranscript)
+      ) {
+        showSnackbar(
+          'This dream is shared, so read the transcript before you save. Your recording is kept.',
+        );
       } else if (!errors.body) {
         finishEditing(journal.saveDraft, () => {
           playSuccessHaptic();

@@ -1,5 +1,6 @@
 import type {PostDetail} from '@moonwake/contracts/posts';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useIsFocused} from 'expo-router';
 
 import {fetchPost} from '@/services/postApi';
 import {hasErrorCode} from '@/utils/requestError';
@@ -14,6 +15,7 @@ export function usePost(postId: string): UseQueryResult<PostDetail | null> {
     queryKey: [...POST_QUERY_KEY, postId],
     // Not kept after the screen closes, because the author can withdraw it.
     gcTime: 0,
+    enabled: useIsFocused(),
     queryFn: () =>
       fetchPost(client, postId).catch(async (error: unknown) => {
         if (!hasErrorCode(error, 'not_found', 'validation_failed')) {

@@ -1,12 +1,14 @@
 import type {MediaRequest} from '@moonwake/contracts/media';
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
-import {router} from 'expo-router';
+import {router, useNavigation} from 'expo-router';
 
 import {deleteMediaItem, requestMedia} from '@/services/mediaApi';
+import {explainRequestError} from '@/utils/generationMessages';
 import {ignoreError} from '@/utils/ignoreError';
 import {hasErrorCode} from '@/utils/requestError';
 
 import {useAccount} from '../useAccount';
+import {useSnackbar} from '../useSnackbar';
 import {USAGE_QUERY_KEY} from '../useUsage';
 import type {RefusalState} from './useRefusal';
 import {useRequestId} from './useRequestId';
@@ -20,10 +22,16 @@ export function useMediaRequest(
 ): UseMutationResult<void, Error, MediaSubmission> {
   const {client, journal, queryClient, refreshAccount} = useAccount();
   const sendWithId = useRequestId();
+  const navigation = useNavigation();
+  const {showSnackbar} = useSnackbar();
   return useMutation({
     async mutationFn({failedMediaId, ...request}) {
       setRefusal(null);
-      await sendWithId(JSON.stringify(request), id =>
+      // Once a pull has shown the item of a lost response, a request is a new one.
+      const knownIds = journal.index
+        .getRecord(dreamId)
+        .snapshot?.media.map(({id}) => id);
+      await sendWithId(JSON.stringify([request, knownIds]), id =>
         requestMedia(client, dreamId, {...request, id}),
       );
       if (failedMediaId) {
@@ -33,8 +41,11 @@ export function useMediaRequest(
       await journal.pullRecords();
     },
     onError(error) {
-      if (hasErrorCode(error, 'face_photo_required')) {
-        void refreshAccount();
+      // The request may have reached the server.
+      void refreshAccount();
+      if (!navigation.isFocused()) {
+        showSnackbar(explainRequestError(error, 'media').title);
+      } else if (hasErrorCode(error, 'face_photo_required')) {
         router.navigate('/settings/face');
       } else {
         showRequestError(error, 'media');

@@ -1,6 +1,10 @@
 import {useEffect, useMemo} from 'react';
 
-import {buildSearchIndex, searchRecords} from '@/store/journalSearch';
+import {
+  buildSearchIndex,
+  searchLabels,
+  searchRecords,
+} from '@/store/journalSearch';
 import type {DreamRecord} from '@/sync/record/types';
 import {parseSearchTerms} from '@/utils/textSearch';
 
@@ -12,6 +16,13 @@ export function useJournalSearch(
   // Not deferred: FlashList corrupts its layout when a render is interrupted.
   return useMemo(() => {
     const terms = parseSearchTerms(query);
-    return {terms, results: searchRecords(records, terms)};
+    const labelledRecords = searchLabels(records, query);
+    return {
+      terms,
+      results:
+        labelledRecords.length > 0
+          ? labelledRecords
+          : searchRecords(records, terms),
+    };
   }, [records, query]);
 }

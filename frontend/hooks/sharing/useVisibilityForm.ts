@@ -17,7 +17,7 @@ import {useSnackbar} from '../useSnackbar';
 type VisibilityForm = {
   /** Null while the current visibility is unconfirmed and the user has chosen none. */
   selection: Visibility | null;
-  hasChange: boolean;
+  hasChoice: boolean;
   outcome?: VisibilityOutcome;
   error: Error | null;
   isSubmitting: boolean;
@@ -37,6 +37,8 @@ export function useVisibilityForm(
   const change = useMutation({
     mutationFn: (visibility: Visibility) =>
       journal.changeVisibility({dreamId: record.id, visibility, displayedText}),
+    // The sheet can be closed before the request fails.
+    onError: () => showSnackbar('Couldn’t change who can see this dream'),
     onSuccess(outcome, visibility) {
       resetFeeds(queryClient);
       if (outcome === 'changed') {
@@ -47,13 +49,14 @@ export function useVisibilityForm(
   });
 
   const currentVisibility = getDisplayedVisibility(record);
-  const hasChange = choice !== null && choice !== currentVisibility;
+  // A choice that equals the snapshot is sent too, because the snapshot can be stale.
+  const hasChoice = choice !== null;
   return {
     selection:
       choice ??
       (currentVisibility === 'unconfirmed' ? null : currentVisibility),
-    hasChange,
-    outcome: hasChange ? change.data : undefined,
+    hasChoice,
+    outcome: hasChoice ? change.data : undefined,
     error: change.error,
     isSubmitting: change.isPending,
     selectVisibility(visibility) {
@@ -62,6 +65,6 @@ export function useVisibilityForm(
         setChoice(visibility);
       }
     },
-    submitForm: () => (hasChange ? change.mutate(choice) : onDone()),
+    submitForm: () => (hasChoice ? change.mutate(choice) : onDone()),
   };
 }

@@ -27,6 +27,10 @@ export function getSyncStatus(record: DreamRecord): SyncStatus {
   return findContentProblem(record) ?? 'sending';
 }
 
+export function countPendingDeletions(records: DreamRecord[]): number {
+  return records.filter(({changes}) => changes?.isDeletion).length;
+}
+
 /** True if the queue will deliver the record without any action by the user. */
 export function isSyncInProgress(record: DreamRecord): boolean {
   const status = getSyncStatus(record);

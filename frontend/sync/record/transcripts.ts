@@ -1,14 +1,14 @@
 import {appendParagraph} from '@/utils/appendParagraph';
 
 import {applyEdit} from './changes';
-import {getSavedFields} from './record';
+import {getCurrentBaseline, getSavedFields} from './record';
 import {
   isAwaitingTranscript,
   isRemovedInDraft,
   isSavedRecording,
   updateRecording,
 } from './recordings';
-import type {DreamRecord} from './types';
+import type {Baseline, DreamRecord} from './types';
 
 function appendToBody<Fields extends {body: string}>(
   fields: Fields,
@@ -25,8 +25,13 @@ function appendToSavedDream(
 ): DreamRecord {
   const {draft} = record;
   const body = appendParagraph(getSavedFields(record).body, text);
+  // The user has not read this text, so for a shared dream it goes to a private copy.
+  const baseline: Baseline = {
+    ...getCurrentBaseline(record),
+    visibility: 'private',
+  };
   return {
-    ...applyEdit(record, {conflictCopyId, fields: {body}}),
+    ...applyEdit(record, {conflictCopyId, baseline, fields: {body}}),
     draft: draft && {
       ...draft,
       baseline: appendToBody(draft.baseline, text),

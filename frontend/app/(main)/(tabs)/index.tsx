@@ -65,7 +65,7 @@ export default function JournalRoute(): ReactElement {
           records={records}
           dayCount={dayCount}
           onChangeDayCount={setDayCount}
-          onSearch={setQuery}
+          onSearch={label => setQuery(`#${label}`)}
         />
       )}
     </Screen>

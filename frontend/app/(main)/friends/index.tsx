@@ -1,6 +1,7 @@
 import {router} from 'expo-router';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 
 import ChipButton from '@/components/common/ChipButton';
 import NavigationBar from '@/components/common/NavigationBar';
@@ -32,11 +33,13 @@ export default function FriendsRoute(): ReactElement {
           onChangeQuery={setQuery}
         />
       </View>
-      {query.trim() === '' ? (
-        <FriendList />
-      ) : (
-        <UserSearchResults query={query} />
-      )}
+      <KeyboardAvoidingView behavior="padding" style={{flex: 1}}>
+        {query.trim() === '' ? (
+          <FriendList />
+        ) : (
+          <UserSearchResults query={query} />
+        )}
+      </KeyboardAvoidingView>
     </Screen>
   );
 }

@@ -33,13 +33,13 @@ export default function PasskeysRoute(): ReactElement {
       >
         <PageTitle
           title="Passkeys"
-          description="Sign in with your face, fingerprint or screen lock instead of waiting for a code."
+          description="Sign in with your face or fingerprint instead of waiting for a code."
         />
         {registration.error ? (
           <PasskeyErrorNotice
             error={registration.error}
             title="Couldn’t add a passkey"
-            message="This phone may already have one, or may need a screen lock first."
+            message="This phone may already have one, or may need face or fingerprint unlock set up first."
             onRetry={() => registration.mutate()}
           />
         ) : (
