@@ -44,12 +44,12 @@ export default function DreamPage({record, unseenCopyId}: Props): ReactElement {
       <HiddenDreamNotice record={record} />
       <MediaGallery media={media} onRetry={actions.retryItem} />
       <DreamText record={record} />
-      <RatingSummary fields={getSavedFields(record)} />
-      <ActionTiles actions={actions} />
       <RecordingList
         recordId={record.id}
         recordings={listSavedRecordings(record)}
       />
+      <RatingSummary fields={getSavedFields(record)} />
+      <ActionTiles actions={actions} />
     </ScrollPage>
   );
 }
