@@ -6,6 +6,18 @@ import {PLATFORM_VARIABLES} from './platformConfig';
 const positiveIntegerSchema = z.coerce.number().int().positive();
 const httpUrlSchema = z.url({protocol: /^https?$/});
 
+const addressListSchema = z
+  .string()
+  .transform(text => text.split(',').map(address => address.trim()))
+  .pipe(
+    z.array(
+      z.union(
+        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+        'must be an IP address or a CIDR range',
+      ),
+    ),
+  );
+
 const configSchema = z.object({
   DATABASE_URL: z
     .string()
@@ -16,7 +28,7 @@ const configSchema = z.object({
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: addressListSchema.optional(),
   HASH_SECRET: z.string().min(32),
 
   STORAGE_DIRECTORY: z.string().default(''),

@@ -8,6 +8,7 @@ it.each([
   ['HASH_SECRET', 'short'],
   ['TRANSCRIPTION_URL', 'localhost:8080'],
   ['PORT', 'eighty'],
+  ['TRUSTED_PROXIES', 'true'],
   ['STORAGE_DIRECTORY', undefined],
   ['S3_BUCKET_URL', 'https://storage.example.com/bucket-without-keys'],
 ])('names %s when it is %j', (name, value) => {

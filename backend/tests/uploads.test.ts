@@ -9,6 +9,7 @@ import {
   uploadFile,
   uploadTestAudio,
 } from './support/factories';
+import {createPendingCall, sendConcurrently} from './support/generation';
 import {
   createErrorMatcher,
   overrideConfig,
@@ -108,6 +109,26 @@ describe('POST /media', () => {
     const response = await uploadFile(user, AUDIO, {id});
 
     expect(listStoredKeys()).toContain(response.body.storageKey);
+  });
+
+  it('leaves connections for other requests while storage is stalled', async () => {
+    const {config, fileStorage} = server.dependencies;
+    const write = createPendingCall();
+    server.dependencies.fileStorage = {...fileStorage, writeFile: write.method};
+    const uploads = sendConcurrently(config.DATABASE_POOL_SIZE, () =>
+      uploadFile(user, AUDIO),
+    );
+    await expect
+      .poll(() => write.method.mock.calls.length)
+      .toBeGreaterThanOrEqual(config.DATABASE_POOL_SIZE / 2);
+
+    const response = await sendRequest(user, 'GET', '/me');
+    const stalledWriteCount = write.method.mock.calls.length;
+    write.resolveCall();
+    await uploads;
+
+    expect(response.status).toBe(200);
+    expect(stalledWriteCount).toBe(config.DATABASE_POOL_SIZE / 2);
   });
 
   it('returns 429 past the hourly limit', async () => {

@@ -5,7 +5,7 @@ import {COLUMN_CASING, type Database, type Transaction} from './database';
 
 /**
  * Replaces `database.transaction`, which never releases its connection if BEGIN
- * fails. Each dropped connection could then shrink the pool for good.
+ * fails. Each dropped connection could then shrink the pool permanently.
  */
 export async function runTransaction<Result>(
   database: Database,

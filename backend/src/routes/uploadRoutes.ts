@@ -1,5 +1,6 @@
 import path from 'node:path';
 import {uploadResponseSchema} from '@moonwake/contracts/upload';
+import pLimit from 'p-limit';
 
 import type {Dependencies} from '../dependencies';
 import {consumeRateLimit} from '../services/rateLimits/rateLimits';
@@ -12,13 +13,18 @@ export function registerUploadRoutes(
   app: App,
   dependencies: Dependencies,
 ): void {
+  // An upload holds a connection while it is stored, so stalled storage could exhaust the pool.
+  const limitConcurrency = pLimit(
+    Math.floor(dependencies.config.DATABASE_POOL_SIZE / 2),
+  );
+
   app.post(
     '/media',
     {
       schema: {
         summary: 'Upload a file',
         description:
-          'Multipart fields, in this order: `id` (a client UUID), `purpose`, `file`. A repeated `id` returns the same key.',
+          'Multipart fields, in this order: `id` (a client UUID), `purpose` (`audio` or `face`), `file`. A repeated `id` returns the same key.',
         consumes: ['multipart/form-data'],
         response: {200: uploadResponseSchema},
       },
@@ -34,7 +40,9 @@ export function registerUploadRoutes(
         const filePath = path.join(directory, 'upload');
         const fields = await receiveUpload(request, filePath);
         return {
-          storageKey: await storeUpload(dependencies, userId, fields, filePath),
+          storageKey: await limitConcurrency(() =>
+            storeUpload(dependencies, userId, fields, filePath),
+          ),
         };
       });
     },

@@ -29,11 +29,13 @@ it('delivers a message to an SMTP server', async () => {
   ]);
 });
 
-it('rejects when the server refuses the recipient', async () => {
+it('reports a refused recipient without the address', async () => {
   const {url} = await startSmtpListener({
     onRcptTo: (_address, _session, callback) =>
-      callback(new Error('Unknown mailbox')),
+      callback(new Error('Unknown mailbox ada@example.com')),
   });
 
-  await expect(sendTestMail(url)).rejects.toThrow('Unknown mailbox');
+  await expect(sendTestMail(url)).rejects.toThrow(
+    /^SMTP command=RCPT TO failed with code=EENVELOPE responseCode=550$/,
+  );
 });

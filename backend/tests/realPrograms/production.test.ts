@@ -155,6 +155,12 @@ it('finishes a request that is in progress at SIGTERM', async () => {
   expect((await api.result).all).toContain('API stopped');
 });
 
+it('stops when only npm receives SIGTERM', async () => {
+  api.result.kill('SIGTERM');
+
+  expect((await api.result).all).toContain('API stopped');
+});
+
 it('refuses to start without a required setting and names it', async () => {
   const result = await startScript(directory, 'start', {
     ...environment,

@@ -1,3 +1,4 @@
+import type {ClientRequest} from 'node:http';
 import type {Readable} from 'node:stream';
 import {storageKeySchema} from '@moonwake/contracts/identifiers';
 import {AwsV4Signer} from 'aws4fetch';
@@ -5,7 +6,7 @@ import axios, {type AxiosResponse} from 'axios';
 
 import type {FileStorage} from './types';
 
-const REQUEST_TIMEOUT_MS = 60_000;
+const DEFAULT_TIMEOUT_MS = 60_000;
 
 type S3Options = {
   /** The bucket's full URL, in path or virtual-host style. */
@@ -13,10 +14,13 @@ type S3Options = {
   region: string;
   accessKeyId: string;
   secretAccessKey: string;
+  /** The longest that a connection may be idle. */
+  timeoutMs?: number;
 };
 
 export function createS3FileStorage({
   bucketUrl,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
   ...credentials
 }: S3Options): FileStorage {
   async function sendRequest(
@@ -39,7 +43,7 @@ export function createS3FileStorage({
       headers: Object.fromEntries(signedRequest.headers),
       data: content,
       responseType: 'stream',
-      timeout: REQUEST_TIMEOUT_MS,
+      timeout: timeoutMs,
       // Following redirects would buffer the whole request body.
       maxRedirects: 0,
       proxy: false,
@@ -51,6 +55,12 @@ export function createS3FileStorage({
         `S3 ${method} of key=${key} failed with status=${response.status}`,
       );
     }
+    // axios ignores its timeout once the headers have arrived.
+    (response.request as ClientRequest).setTimeout(timeoutMs, () =>
+      response.data.destroy(
+        new Error(`S3 ${method} of key=${key} exceeded timeoutMs=${timeoutMs}`),
+      ),
+    );
     return response.data;
   }
 

@@ -5,6 +5,8 @@ import {execa} from 'execa';
 import {InvalidAudioError} from './types';
 
 const DECODE_TIMEOUT_MS = 60_000;
+/** ffmpeg's exit code after it has caught SIGTERM or SIGINT. */
+const INTERRUPTED_EXIT_CODE = 255;
 const WAV_HEADER_BYTES = 44;
 /** 16 kHz, 16-bit, mono. */
 const WAV_BYTES_PER_MS = 32;
@@ -38,9 +40,12 @@ export async function decodeAudio(
     ].flat(),
     {timeout: DECODE_TIMEOUT_MS, reject: false},
   );
-  if (result.exitCode === undefined) {
+  if (
+    result.exitCode === undefined ||
+    result.exitCode === INTERRUPTED_EXIT_CODE
+  ) {
     throw new Error(
-      `ffmpeg did not exit: code=${result.code} signal=${result.signal}`,
+      `ffmpeg did not finish: exitCode=${result.exitCode} code=${result.code} signal=${result.signal}`,
     );
   }
   // A truncated ADTS file logs an error for its last frame but exits with 0.

@@ -62,7 +62,7 @@ function purgeAccount(
       .from(users)
       .where(eq(users.id, userId))
       .for('update');
-    // The files go first: after a failure, the rows still list those that remain.
+    // Files are deleted first: after a failure, the rows still list those that remain.
     for (const storageKey of await listStorageKeys(transaction, userId)) {
       await fileStorage.deleteFile(storageKey);
     }
