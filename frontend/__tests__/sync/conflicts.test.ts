@@ -41,6 +41,17 @@ async function publishDream(user) {
   );
 }
 
+it('syncs an edit as a copy when a restored database lacks the dream', async ({
+  device,
+  user,
+}) => {
+  await queryRows('delete from dreams where id = $1', [id]);
+
+  await editAndSync(device, {body: FIRST_EDIT});
+
+  expect(await listServerBodies(user)).toEqual([FIRST_EDIT]);
+});
+
 it('shows an edit on the other device', async ({device, otherDevice}) => {
   await editAndSync(device, {body: FIRST_EDIT});
 

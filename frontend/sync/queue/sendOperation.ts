@@ -32,6 +32,9 @@ async function performRequest(
   return record => acknowledgeOperation(record, dream);
 }
 
+const applyRemoteDeletion: RecordUpdate = record =>
+  applyTombstone({...record, operation: null});
+
 /** Rethrows a transient error, so that the operation is retried unchanged. */
 function interpretError(error: unknown, operation: Operation): RecordUpdate {
   const rejection = getRejection(error);
@@ -43,7 +46,7 @@ function interpretError(error: unknown, operation: Operation): RecordUpdate {
     return record => applySnapshot({...record, operation: null}, dream);
   }
   if (error.code === 'dream_deleted') {
-    return record => applyTombstone({...record, operation: null});
+    return applyRemoteDeletion;
   }
   if (error.code === 'not_found' && operation.type === 'delete') {
     return completeDeletion;
@@ -52,6 +55,10 @@ function interpretError(error: unknown, operation: Operation): RecordUpdate {
   if (missingAudio) {
     return record =>
       resetUploads({...record, operation: null}, missingAudio.audioKeys);
+  }
+  // The database was restored from before the dream existed, so the text becomes a copy.
+  if (error.code === 'not_found' && operation.type === 'update') {
+    return applyRemoteDeletion;
   }
   return record => rejectChanges(record, rejection);
 }
