@@ -9,7 +9,7 @@ const FAKE_DELAY_MS = 1200;
 
 function printCode(email: string, code: string): void {
   // The fake inbox is for a developer's terminal, never for a log file.
-  const hint = `read it at /dev/mail?email=${encodeURIComponent(email)}`;
+  const hint = `read it at http://localhost:${readDevConfig().PORT}/dev/mail?email=${encodeURIComponent(email)}`;
   console.log(
     `Sign-in code for ${email}: ${process.stdout.isTTY ? code : hint}`,
   );

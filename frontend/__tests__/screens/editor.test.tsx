@@ -96,7 +96,7 @@ it('splits saved text that is over the limit', async () => {
   await expectServerDreams([{revision: 1}, {revision: 1}]);
 });
 
-it('stays open with the text and says so when storage is full', async () => {
+it('stays open with the text and shows an error when storage is full', async () => {
   adapters.keyValueStorage.failureCounts.write = Infinity;
 
   await pressButton('Save dream');

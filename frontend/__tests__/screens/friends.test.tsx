@@ -25,7 +25,7 @@ it('sends a request to a search result', async () => {
 
   await pressLabel(`Add ${user.displayName}`);
 
-  await expectText('Malta · Request sent');
+  await expectText('Request sent · Malta');
 });
 
 describe('a received request', () => {

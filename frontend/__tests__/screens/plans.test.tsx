@@ -107,7 +107,7 @@ it('completes a purchase whose first verification response is lost', async () =>
   await expectText('Welcome to Premium');
 });
 
-it('says when there is nothing to restore', async () => {
+it('shows a notice when there is nothing to restore', async () => {
   await openPlans();
 
   await pressButton('Restore purchases');

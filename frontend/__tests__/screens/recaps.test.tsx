@@ -40,7 +40,7 @@ it('leads a lower tier to Ultra', async () => {
   await expectText('Continue with Ultra');
 });
 
-it('tells the top tier when the first recap arrives', async () => {
+it('shows an Ultra user when the first recap arrives', async () => {
   await renderRecaps('ultra');
 
   await expectText('No recaps yet');

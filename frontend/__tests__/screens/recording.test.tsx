@@ -155,7 +155,7 @@ describe('transcription', () => {
     await expectText(CANNED_TRANSCRIPT);
   });
 
-  it('says so when there was no speech', async () => {
+  it('shows a notice when there was no speech', async () => {
     network.setFaults(createTranscriptionResponse('ready', ''));
 
     await recordAudio();

@@ -190,7 +190,7 @@ describe('in the background', () => {
     expect(store.getState().phase).toBe('recording');
   });
 
-  it('stops for good and keeps the audio where the platform does not', async () => {
+  it('stops permanently and keeps the audio where the platform does not', async () => {
     recorder.canRecordInBackground = false;
     await startRecording();
     await reportStatus({durationMs: 7000});

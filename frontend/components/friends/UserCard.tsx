@@ -24,8 +24,8 @@ export default function UserCard({
         <Text weight="semibold" numberOfLines={2}>
           {name}
         </Text>
-        <Text variant="small" color="onSurfaceVariant">
-          {[COUNTRY_NAMES.get(user.country ?? ''), status]
+        <Text variant="small" color="onSurfaceVariant" numberOfLines={2}>
+          {[status, COUNTRY_NAMES.get(user.country ?? '')]
             .filter(Boolean)
             .join(' · ')}
         </Text>

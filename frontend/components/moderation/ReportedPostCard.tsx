@@ -42,7 +42,7 @@ export default function ReportedPostCard({post}: Props): ReactElement {
       <Notice
         tone={post.hidden ? 'warning' : 'info'}
         title={`${formatCount(post.reasons.length, 'report')} · ${post.hidden ? 'hidden for now' : 'still visible'}`}
-        message={post.reasons
+        message={[...new Set(post.reasons)]
           .map(reason => `• ${collapseWhitespace(reason)}`)
           .join('\n')}
       />

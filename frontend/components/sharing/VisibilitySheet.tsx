@@ -33,8 +33,6 @@ export default function VisibilitySheet({
           />
         ))}
       </View>
-      <HiddenDreamNotice record={record} />
-      <SharingSummary />
       <VisibilityProblemNotice
         record={record}
         outcome={form.outcome}
@@ -50,6 +48,8 @@ export default function VisibilitySheet({
         isBusy={form.isSubmitting}
         onPress={form.submitForm}
       />
+      <HiddenDreamNotice record={record} />
+      <SharingSummary />
     </Sheet>
   );
 }
