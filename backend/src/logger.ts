@@ -1,5 +1,4 @@
 import {DrizzleQueryError} from 'drizzle-orm';
-import {Logger as JobQueueLogger} from 'graphile-worker';
 import {DatabaseError} from 'pg';
 import {pino, type DestinationStream, type Logger} from 'pino';
 
@@ -39,11 +38,4 @@ export function createLogger(
   destination?: DestinationStream,
 ): Logger {
   return pino({level, serializers: {err: serializeError}}, destination);
-}
-
-/** Forwards graphile-worker's errors and drops its per-job progress lines. */
-export function createJobQueueLogger(logger: Logger): JobQueueLogger {
-  return new JobQueueLogger(() => (level: string, message) => {
-    logger[level === 'error' ? 'error' : 'debug'](message);
-  });
 }

@@ -4,7 +4,7 @@ import {migrate} from 'drizzle-orm/node-postgres/migrator';
 import {runMigrations} from 'graphile-worker';
 import type {Logger} from 'pino';
 
-import {createJobQueueLogger} from '../logger';
+import {createJobQueueLogger} from './jobQueueLogger';
 import type {Database} from './database';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(

@@ -3,7 +3,7 @@ import {setTimeout} from 'node:timers/promises';
 import {run, type Runner, type WorkerEvents} from 'graphile-worker';
 
 import type {Dependencies} from '../dependencies';
-import {createJobQueueLogger} from '../logger';
+import {createJobQueueLogger} from '../db/jobQueueLogger';
 import {startHeartbeat} from './heartbeat';
 import {getJobGroups, type JobGroup} from './jobGroups';
 import {createTask} from './runJob';
