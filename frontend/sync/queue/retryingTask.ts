@@ -1,8 +1,8 @@
 import {getRetryAfterMs, hasErrorCode} from '@/utils/requestError';
 
-const MIN_POLL_DELAY_MS = 150;
+const MIN_POLL_DELAY_MS = 100;
 const MAX_POLL_DELAY_MS = 1000;
-const POLL_DELAY_STEP_MS = 5;
+const POLL_DELAY_STEP_MS = 1;
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
